@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  optionalTextSchema,
+  sortOrderSchema,
+  timestampSchema,
+} from '../validation/fields';
+
+export const JOB_STATUSES = ['Draft', 'Ready', 'Active', 'Done'] as const;
+
+export const jobSchema = z.object({
+  id: idSchema,
+  name: createRequiredTextSchema('Enter a name for the job.'),
+  description: optionalTextSchema,
+  startLocationId: z.string().min(1, 'Choose where the job starts.'),
+  startTrackId: idSchema.nullable(),
+  endLocationId: z.string().min(1, 'Choose where the job ends.'),
+  endTrackId: idSchema.nullable(),
+  status: z.enum(JOB_STATUSES),
+  sortOrder: sortOrderSchema,
+  startedAt: timestampSchema.nullable(),
+  finishedAt: timestampSchema.nullable(),
+});
+
+export const jobStepSchema = z.object({
+  id: idSchema,
+  jobId: idSchema,
+  order: sortOrderSchema,
+  text: createRequiredTextSchema('Write the step, or delete it.'),
+  completedAt: timestampSchema.nullable(),
+});
+
+export const jobLocoSchema = z.object({ jobId: idSchema, locomotiveId: idSchema });
+
+export type JobStatus = (typeof JOB_STATUSES)[number];
+export type Job = z.infer<typeof jobSchema>;
+export type JobStep = z.infer<typeof jobStepSchema>;
+export type JobLoco = z.infer<typeof jobLocoSchema>;

@@ -1,0 +1,91 @@
+import { getRecord, matchSearch, type PageRange } from '../database/readRecords';
+import type { Database } from '../database/tables';
+import { listPhotos, selectCoverThumbnail } from '../photos/ownedPhotos';
+import type { Availability, LocomotiveInput } from './schema';
+
+export const LOCOMOTIVE_SORTS = ['road', 'number', 'model', 'address', 'newest'] as const;
+export type LocomotiveSort = (typeof LOCOMOTIVE_SORTS)[number];
+
+export interface LocomotiveFilter {
+  search?: string;
+  availability?: Availability;
+  sort?: LocomotiveSort;
+}
+
+const SORT_ORDERS = {
+  road: ['sortKey', 'asc'],
+  number: ['numberSortKey', 'asc'],
+  model: ['modelSortKey', 'asc'],
+  address: ['dccAddress', 'asc'],
+  newest: ['createdAt', 'desc'],
+} as const;
+
+export type LocomotiveListRow = Awaited<ReturnType<typeof listLocomotives>>[number];
+
+export function listLocomotives(database: Database, filter: LocomotiveFilter, page: PageRange) {
+  const [sortColumn, sortDirection] = SORT_ORDERS[filter.sort ?? 'road'];
+  let query = database
+    .selectFrom('Locomotive')
+    .select([
+      'id',
+      'roadName',
+      'roadNumber',
+      'model',
+      'manufacturer',
+      'dccAddress',
+      'isLongAddress',
+      'hasSound',
+      'availability',
+      selectCoverThumbnail('loco', 'Locomotive.id'),
+    ])
+    .where(matchSearch(filter.search ?? '', 'searchText'));
+  if (filter.availability) query = query.where('availability', '=', filter.availability);
+  if (sortColumn !== 'sortKey')
+    query = query.orderBy(sortColumn, (order) => order[sortDirection]().nullsLast());
+  return query.orderBy('sortKey').orderBy('id').limit(page.limit).offset(page.offset).execute();
+}
+
+export function getLocomotiveCounts(database: Database) {
+  return database
+    .selectFrom('Locomotive')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('totalCount'),
+      fn.countAll<number>().filterWhere('availability', '=', 'Available').as('availableCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function getLocomotiveInput(database: Database, id: string): Promise<LocomotiveInput> {
+  const {
+    id: _id,
+    importBatchId,
+    createdAt,
+    updatedAt,
+    ...fields
+  } = await getRecord(database, 'Locomotive', id);
+  const functionKeys = await database
+    .selectFrom('FunctionKey')
+    .select(['label', 'latching'])
+    .where('locomotiveId', '=', id)
+    .orderBy('key')
+    .execute();
+  return {
+    ...fields,
+    functionKeys,
+    photos: await listPhotos(database, { ownerType: 'loco', ownerId: id }),
+  };
+}
+
+export async function listAssignedJobNames(
+  database: Database,
+  locomotiveId: string,
+): Promise<string[]> {
+  const jobs = await database
+    .selectFrom('JobLoco')
+    .innerJoin('Job', 'Job.id', 'JobLoco.jobId')
+    .select('Job.name')
+    .where('locomotiveId', '=', locomotiveId)
+    .orderBy('Job.sortOrder')
+    .execute();
+  return jobs.map((job) => job.name);
+}

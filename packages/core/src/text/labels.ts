@@ -1,0 +1,63 @@
+import type { ItemKind } from '../inventory/schema';
+import { MAX_SHORT_ADDRESS, type Availability, type Locomotive } from '../locomotives/schema';
+import type { Car } from '../rollingStock/schema';
+import type { TaskStatus } from '../tasks/schema';
+import { joinParts } from './joinParts';
+
+export const AVAILABILITY_LABELS: Record<Availability, string> = {
+  Available: 'Available',
+  InShop: 'In shop',
+  Stored: 'Stored',
+  Retired: 'Retired',
+};
+
+export const ITEM_KIND_LABELS: Record<ItemKind, string> = {
+  RollingStock: 'Rolling stock',
+  Structure: 'Structure',
+  Electronics: 'Electronics',
+  Tool: 'Tool',
+  Scenery: 'Scenery',
+  Other: 'Other',
+};
+
+export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
+  Open: 'Open',
+  InProgress: 'In progress',
+  Done: 'Done',
+};
+
+export function formatLocomotiveName(
+  locomotive: Pick<Locomotive, 'roadName' | 'roadNumber'>,
+): string {
+  return joinParts([locomotive.roadName, locomotive.roadNumber], ' ');
+}
+
+export function formatCarName(car: Pick<Car, 'reportingMark' | 'number'>): string {
+  return joinParts([car.reportingMark, car.number], ' ');
+}
+
+/** Pads a long address below 128 as throttles do: long 0025 and short 25 are different addresses. */
+export function formatDccAddress(address: number, isLongAddress: boolean): string {
+  return isLongAddress && address <= MAX_SHORT_ADDRESS
+    ? String(address).padStart(4, '0')
+    : String(address);
+}
+
+/** Returns "DC" or, for example, "DCC 2417". */
+export function formatControl({
+  dccAddress,
+  isLongAddress,
+}: Pick<Locomotive, 'dccAddress' | 'isLongAddress'>): string {
+  return dccAddress === null ? 'DC' : `DCC ${formatDccAddress(dccAddress, isLongAddress)}`;
+}
+
+export function formatLocomotiveStorage({
+  storageLocation,
+  storageBox,
+  storageShelf,
+}: Pick<Locomotive, 'storageLocation' | 'storageBox' | 'storageShelf'>): string {
+  return joinParts(
+    [storageLocation, storageBox && `Box ${storageBox}`, storageShelf && `Shelf ${storageShelf}`],
+    ', ',
+  );
+}
