@@ -1,5 +1,6 @@
 const ES_MODULE_PACKAGES = [
   'kysely',
+  '@exodus/bytes',
   '@shopify/flash-list',
   'standard-navigation',
   '(jest-)?react-native',
