@@ -61,16 +61,13 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    [
-      '@react-native-community/datetimepicker',
-      { android: { datePicker: { colorAccent: { light: PRIMARY_COLOR, dark: PRIMARY_COLOR } } } },
-    ],
     'expo-font',
     'expo-image',
     'expo-localization',
     'expo-sqlite',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    './plugins/withAccentColor',
     ['./plugins/withReleasePermissions', { removedPermissions: UNUSED_ANDROID_PERMISSIONS }],
   ],
 };
