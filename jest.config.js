@@ -1,5 +1,6 @@
 const ES_MODULE_PACKAGES = [
   'kysely',
+  '@nodable/entities',
   '@exodus/bytes',
   '@shopify/flash-list',
   'standard-navigation',
