@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+import { join } from 'node:path';
+import { environment } from '../../dev/server/environment';
+import { waitForRendering } from './scenes';
+
+export const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
+
+export interface Variant {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  viewport: { width: number; height: number };
+  textScale: number;
+}
+
+const SMALL_PHONE = { width: 320, height: 568 };
+const PHONE = { width: 390, height: 844 };
+const TABLET = { width: 820, height: 1180 };
+
+/** Scaled text comes last because `applyVariant` does not undo it. */
+const VARIANTS: Variant[] = [
+  { name: 'light-390', colorScheme: 'light', viewport: PHONE, textScale: 1 },
+  { name: 'dark-390', colorScheme: 'dark', viewport: PHONE, textScale: 1 },
+  { name: 'dark-320', colorScheme: 'dark', viewport: SMALL_PHONE, textScale: 1 },
+  { name: 'light-320', colorScheme: 'light', viewport: SMALL_PHONE, textScale: 1 },
+  { name: 'light-820', colorScheme: 'light', viewport: TABLET, textScale: 1 },
+  { name: 'dark-820', colorScheme: 'dark', viewport: TABLET, textScale: 1 },
+  { name: 'text-200', colorScheme: 'light', viewport: PHONE, textScale: 2 },
+];
+
+/** Returns the variants whose name matches the regular expression in VARIANTS, or all of them. */
+export function listSelectedVariants(): Variant[] {
+  const pattern = new RegExp(environment.VARIANTS);
+  const variants = VARIANTS.filter(({ name }) => pattern.test(name));
+  if (variants.length === 0) throw new Error(`VARIANTS=${pattern.source} matches no variant`);
+  return variants;
+}
+
+export function getScreenshotPath(area: string, sceneName: string, variant: Variant): string {
+  return join(OUTPUT_DIRECTORY, area, `${sceneName}.${variant.name}.png`);
+}
+
+/** Runs in the page. Approximates the system text size, which leaves icon fonts unchanged. */
+function scaleText(textScale: number): void {
+  const hasOwnText = (element: Element) =>
+    element.matches('input, textarea') ||
+    [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
+  // All sizes are read before any is written, because nested text inherits its size.
+  const measurements = [...document.body.querySelectorAll<HTMLElement>('*')]
+    .filter(hasOwnText)
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    })
+    .filter(({ fontFamily }) => !/material/i.test(fontFamily));
+  for (const { element, fontSize, lineHeight } of measurements) {
+    element.style.fontSize = `${parseFloat(fontSize) * textScale}px`;
+    if (lineHeight !== 'normal')
+      element.style.lineHeight = `${parseFloat(lineHeight) * textScale}px`;
+  }
+}
+
+export async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await page.setViewportSize(variant.viewport);
+  if (variant.textScale === 1) return;
+  await waitForRendering(page);
+  await page.evaluate(scaleText, variant.textScale);
+}
