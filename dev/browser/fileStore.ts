@@ -1,6 +1,5 @@
-import { md5 } from '@noble/hashes/legacy';
-import { bytesToHex } from '@noble/hashes/utils';
 import type { FileEntry, FileStore } from '@yardbook/core/files/fileStore';
+import SparkMD5 from 'spark-md5';
 
 /** Also the URL prefix that public/fileServiceWorker.js serves. */
 const DOCUMENT_DIRECTORY = 'documents';
@@ -117,7 +116,8 @@ export const browserFileStore: FileStore = {
   },
   deleteFile: removeEntry,
   deleteDirectory: removeEntry,
-  calculateMd5: async (path) => bytesToHex(md5(await readBlobBytes(await readFile(path)))),
+  calculateMd5: async (path) =>
+    SparkMD5.ArrayBuffer.hash(await (await readFile(path)).arrayBuffer()),
   async getAvailableBytes() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

@@ -33,7 +33,7 @@ async function startDevelopment(): Promise<void> {
   const previewPort = environment.PREVIEW_PORT ?? (await getPort({ port: PREFERRED_PREVIEW_PORT }));
   const [, previewMetroUrl] = await Promise.all([
     startMetro('apps/mobile', phonePort, ['--dev-client']),
-    startMetro('dev', await getPort(), []),
+    startMetro('dev', await getPort(), ['--localhost']),
   ]);
   const { url } = await startPreviewServer(
     createProxyMiddleware({ target: previewMetroUrl, ws: true }),
