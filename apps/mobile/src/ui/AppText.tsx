@@ -1,0 +1,28 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { typography, useTheme, type ColorName } from '../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  /** Fixed-width digits, for figures in columns. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  isTabular,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[variantStyles[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(typography);
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { Keyboard, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook, sizes, spacing } from '../theme';
+import { AppModal, type AppModalProps } from './AppModal';
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+import { Fill, Row } from './Stack';
+
+interface BottomSheetProps extends AppModalProps {
+  /** Fills the screen's height, as a virtualized list requires. */
+  isTall?: boolean;
+}
+
+/** iOS cannot show a dialog above a sheet, so show errors inside it or wait for `onDismissed`. */
+export function BottomSheet({ isTall, children, ...modalProps }: BottomSheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isOpen, title, onClose } = modalProps;
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  return (
+    <AppModal {...modalProps}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View
+          style={[
+            styles.sheet,
+            isTall && styles.tallSheet,
+            { marginTop: insets.top + spacing.xxl, paddingBottom: insets.bottom + spacing.sm },
+          ]}
+        >
+          <Row style={styles.header}>
+            <Fill>
+              <AppText variant="heading" role="heading" numberOfLines={2}>
+                {title}
+              </AppText>
+            </Fill>
+            <RoundButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </AppModal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    flexShrink: 1,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    backgroundColor: colors.raisedSurface,
+  },
+  tallSheet: { flex: 1 },
+  header: { padding: spacing.lg, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,36 @@
+import { formatDecimalInput, parseDecimalInput } from '@yardbook/core/text/decimalInput';
+import { useState } from 'react';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface NumberFieldProps extends Omit<
+  TextFieldProps,
+  'value' | 'onChange' | 'onChangeText'
+> {
+  /** Null while blank, and NaN while the text is not a number. */
+  value: number | null;
+  onChange: (value: number | null) => void;
+  /** The digits shown for a stored value. 0 selects the whole-number keypad. */
+  fractionDigits?: number;
+}
+
+/** Calls `onChange` only on typing, so a value that displays rounded is saved unchanged. */
+export function NumberField({
+  value,
+  onChange,
+  fractionDigits = 0,
+  ...fieldProps
+}: NumberFieldProps) {
+  const [typedText, setTypedText] = useState('');
+  const typedTextIsCurrent = Object.is(parseDecimalInput(typedText), value);
+  return (
+    <TextField
+      inputMode={fractionDigits === 0 ? 'numeric' : 'decimal'}
+      {...fieldProps}
+      value={typedTextIsCurrent ? typedText : formatDecimalInput(value, fractionDigits)}
+      onChangeText={(text) => {
+        setTypedText(text);
+        onChange(parseDecimalInput(text));
+      }}
+    />
+  );
+}

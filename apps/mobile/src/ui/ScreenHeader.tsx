@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../theme';
+import { AppText } from './AppText';
+import { useContentPadding } from './ContentColumn';
+import { RoundButton } from './RoundButton';
+import { Fill, Row } from './Stack';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Absent on a tab, which has the large title. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeaderProps) {
+  return (
+    <Row style={[styles.header, useContentPadding()]}>
+      {onBack && <RoundButton icon="chevron-left" label="Back" onPress={onBack} />}
+      <Fill style={onBack ? styles.titleAfterBack : styles.tabTitle}>
+        <AppText
+          variant={onBack ? 'heading' : 'display'}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </Fill>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.md, paddingBottom: spacing.md },
+  titleAfterBack: { marginLeft: spacing.xs },
+  // As tall as a title with a subtitle, so that the content does not shift when counts load.
+  tabTitle: { minHeight: 52, justifyContent: 'center' },
+});

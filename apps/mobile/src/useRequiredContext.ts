@@ -1,0 +1,7 @@
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<T>(context: Context<T | null>, providerName: string): T {
+  const value = useContext(context);
+  if (value === null) throw new Error(`Component is rendered outside ${providerName}`);
+  return value;
+}
