@@ -1,7 +1,8 @@
 import { getRecord, matchSearch, type PageRange } from '../database/readRecords';
 import type { Database } from '../database/tables';
 import { listPhotos, selectCoverThumbnail } from '../photos/ownedPhotos';
-import type { Availability, LocomotiveInput } from './schema';
+import { HAS_SHARED_ADDRESS } from './addresses';
+import { requiresLongAddress, type Availability, type LocomotiveInput } from './schema';
 
 export const LOCOMOTIVE_SORTS = ['road', 'number', 'model', 'address', 'newest'] as const;
 export type LocomotiveSort = (typeof LOCOMOTIVE_SORTS)[number];
@@ -9,6 +10,7 @@ export type LocomotiveSort = (typeof LOCOMOTIVE_SORTS)[number];
 export interface LocomotiveFilter {
   search?: string;
   availability?: Availability;
+  hasSharedAddress?: boolean;
   sort?: LocomotiveSort;
 }
 
@@ -40,6 +42,7 @@ export function listLocomotives(database: Database, filter: LocomotiveFilter, pa
     ])
     .where(matchSearch(filter.search ?? '', 'searchText'));
   if (filter.availability) query = query.where('availability', '=', filter.availability);
+  if (filter.hasSharedAddress) query = query.where(HAS_SHARED_ADDRESS);
   if (sortColumn !== 'sortKey')
     query = query.orderBy(sortColumn, (order) => order[sortDirection]().nullsLast());
   return query.orderBy('sortKey').orderBy('id').limit(page.limit).offset(page.offset).execute();
@@ -51,6 +54,7 @@ export function getLocomotiveCounts(database: Database) {
     .select(({ fn }) => [
       fn.countAll<number>().as('totalCount'),
       fn.countAll<number>().filterWhere('availability', '=', 'Available').as('availableCount'),
+      fn.countAll<number>().filterWhere(HAS_SHARED_ADDRESS).as('sharedAddressCount'),
     ])
     .executeTakeFirstOrThrow();
 }
@@ -69,8 +73,11 @@ export async function getLocomotiveInput(database: Database, id: string): Promis
     .where('locomotiveId', '=', id)
     .orderBy('key')
     .execute();
+  // Stored as true for every address above 127; in the editor it is only the user's own choice.
+  const isLongAddress = fields.isLongAddress && !requiresLongAddress(fields.dccAddress);
   return {
     ...fields,
+    isLongAddress,
     functionKeys,
     photos: await listPhotos(database, { ownerType: 'loco', ownerId: id }),
   };

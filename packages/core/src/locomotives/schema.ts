@@ -20,6 +20,10 @@ export const MAX_SHORT_ADDRESS = 127;
 
 export const dccAddressSchema = createIntegerSchema(1, 10239, 'Enter an address from 1 to 10239.');
 
+export function requiresLongAddress(dccAddress: number | null): boolean {
+  return dccAddress !== null && dccAddress > MAX_SHORT_ADDRESS;
+}
+
 const editableFields = {
   roadName: textSchema,
   roadNumber: createRequiredTextSchema('Enter a road number.'),
@@ -76,7 +80,7 @@ export function createLocomotiveInputSchema(currentYear: number) {
       input.control === 'DCC'
         ? {
             ...input,
-            isLongAddress: input.isLongAddress || (input.dccAddress ?? 0) > MAX_SHORT_ADDRESS,
+            isLongAddress: input.isLongAddress || requiresLongAddress(input.dccAddress),
           }
         : { ...input, dccAddress: null, isLongAddress: false },
     );
