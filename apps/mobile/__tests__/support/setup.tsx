@@ -1,1 +1,41 @@
-import '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
+import type * as React from 'react';
+import type * as ReactNative from 'react-native';
+
+// Screens wait for real SQLite and files, which can be slow on a loaded CI machine.
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ loadAsync: () => Promise.resolve(), isLoaded: () => true }));
+
+// Jest has no layout engine, so FlashList is given a 400 × 900 viewport and 60-point rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 400, height: 900 };
+  return {
+    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 60 }),
+  };
+});
+
+// React Native's own Modal mock omits the onDismiss call that iOS makes.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useRef } = jest.requireActual<typeof React>('react');
+  const { Platform } = jest.requireActual<typeof ReactNative>('react-native');
+  function Modal(props: ReactNative.ModalProps) {
+    const wasVisible = useRef(props.visible);
+    useEffect(() => {
+      if (Platform.OS === 'ios' && wasVisible.current && !props.visible) props.onDismiss?.();
+      wasVisible.current = props.visible;
+    });
+    return props.visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});

@@ -1,0 +1,3 @@
+export function describeBackupError(_error: unknown): string | undefined {
+  return undefined;
+}

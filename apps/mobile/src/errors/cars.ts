@@ -1,0 +1,3 @@
+export function describeCarsError(_error: unknown): string | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function describeImportError(_error: unknown): string | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function describeInventoryError(_error: unknown): string | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function describeOperationsError(_error: unknown): string | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function describePhotosError(_error: unknown): string | undefined {
+  return undefined;
+}

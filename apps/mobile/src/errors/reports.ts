@@ -1,0 +1,3 @@
+export function describeReportsError(_error: unknown): string | undefined {
+  return undefined;
+}

@@ -1,0 +1,11 @@
+import type { ItemInput } from '@yardbook/core/inventory/schema';
+import type { EditorParams, ScreenMap } from '../../navigation/screenMap';
+import { PendingScreen } from '../PendingScreen';
+
+export type InventoryRoutes = {
+  ItemEditor: EditorParams<ItemInput>;
+};
+
+export const INVENTORY_SCREENS: ScreenMap<InventoryRoutes> = {
+  ItemEditor: PendingScreen,
+};

@@ -1,0 +1,3 @@
+export function useReorderCount(): number {
+  return 0;
+}

@@ -1,0 +1,9 @@
+import { Screen } from '../../components/Screen';
+
+export function JobsScreen() {
+  return (
+    <Screen title="Jobs" isTab>
+      {null}
+    </Screen>
+  );
+}

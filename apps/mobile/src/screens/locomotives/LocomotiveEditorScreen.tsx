@@ -1,0 +1,121 @@
+import { saveLocomotive } from '@yardbook/core/locomotives/commands';
+import { createNextEntry } from '@yardbook/core/locomotives/drafts';
+import { getLocomotiveInput } from '@yardbook/core/locomotives/queries';
+import {
+  createBlankLocomotive,
+  createLocomotiveInputSchema,
+  type LocomotiveInput,
+} from '@yardbook/core/locomotives/schema';
+import { formatLocomotiveName } from '@yardbook/core/text/labels';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Screen } from '../../components/Screen';
+import { EditorLoader } from '../../forms/EditorLoader';
+import { SaveFooter } from '../../forms/SaveFooter';
+import { useRecordEditor } from '../../forms/useRecordEditor';
+import type { EditorParams, RouteProps } from '../../navigation/screenMap';
+import { useServices } from '../../services/ServicesContext';
+import { createOptions } from '../../ui/options';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useShowToast } from '../../ui/Toast';
+import { BasicAFields } from './BasicAFields';
+import { BasicBFields } from './BasicBFields';
+import { FunctionFields } from './FunctionFields';
+import { LocomotiveMenu } from './LocomotiveMenu';
+import { LocomotiveSummary } from './LocomotiveSummary';
+
+const TABS = ['Basic A', 'Basic B', 'Functions', 'Photos'] as const;
+type Tab = (typeof TABS)[number];
+
+const TAB_FIELDS: Record<Tab, string[]> = {
+  'Basic A': [
+    'roadName',
+    'roadNumber',
+    'model',
+    'manufacturer',
+    'buildYear',
+    'horsepower',
+    'notes',
+  ],
+  'Basic B': ['dccAddress', 'decoder', 'storageLocation', 'storageBox', 'storageShelf'],
+  Functions: ['f0Label', 'functionKeys'],
+  Photos: ['photos'],
+};
+
+type LocomotiveEditorProps = EditorParams<LocomotiveInput> & { initialValues: LocomotiveInput };
+
+function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
+  const { getNow } = useServices();
+  const showToast = useShowToast();
+  const [tab, setTab] = useState<Tab>('Basic A');
+  const [schema] = useState(() => createLocomotiveInputSchema(getNow().getFullYear()));
+  const { form, hasChanges, isSaving, submitForm, leaveEditor, resetEditor } = useRecordEditor({
+    schema,
+    initialValues,
+    draft,
+    saveValues: (context, values) => saveLocomotive(context, values, id),
+    fieldOrder: Object.values(TAB_FIELDS).flat(),
+    onInvalidField: (fieldName) =>
+      setTab(TABS.find((name) => TAB_FIELDS[name].includes(fieldName)) ?? tab),
+  });
+
+  function closeAfterSave(values: LocomotiveInput) {
+    showToast(`${formatLocomotiveName(values)} saved`);
+    leaveEditor();
+  }
+
+  function startNextEntry(values: LocomotiveInput) {
+    showToast(`${formatLocomotiveName(values)} saved`);
+    resetEditor(createNextEntry(values));
+    setTab('Basic A');
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title="Locomotive"
+        actions={
+          id && (
+            <LocomotiveMenu
+              id={id}
+              name={formatLocomotiveName(initialValues)}
+              hasChanges={hasChanges}
+              onDeleted={() => leaveEditor()}
+            />
+          )
+        }
+      >
+        <ScrollContent>
+          <LocomotiveSummary control={form.control} />
+          <SegmentedControl
+            label="Sections"
+            options={createOptions(TABS)}
+            value={tab}
+            onChange={setTab}
+          />
+          {tab === 'Basic A' && <BasicAFields />}
+          {tab === 'Basic B' && <BasicBFields locomotiveId={id} />}
+          {tab === 'Functions' && <FunctionFields locomotiveId={id} />}
+        </ScrollContent>
+        <SaveFooter
+          isSaving={isSaving}
+          onSave={() => submitForm(closeAfterSave)}
+          onSaveAndAddAnother={id ? undefined : () => submitForm(startNextEntry)}
+        />
+      </Screen>
+    </FormProvider>
+  );
+}
+
+export function LocomotiveEditorScreen({ route }: RouteProps<EditorParams<LocomotiveInput>>) {
+  const { id } = route.params;
+  return (
+    <EditorLoader
+      title="Locomotive"
+      readValues={(database) => (id ? getLocomotiveInput(database, id) : createBlankLocomotive())}
+    >
+      {(initialValues) => <LocomotiveEditor {...route.params} initialValues={initialValues} />}
+    </EditorLoader>
+  );
+}

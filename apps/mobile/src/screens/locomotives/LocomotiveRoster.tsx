@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { LOCOMOTIVE_SORTS } from '@yardbook/core/locomotives/queries';
+import { AVAILABILITIES, type Availability } from '@yardbook/core/locomotives/schema';
+import { AVAILABILITY_LABELS } from '@yardbook/core/text/labels';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { NoMatchesView } from '../../components/NoMatchesView';
+import { RecordList } from '../../components/RecordList';
+import { Screen } from '../../components/Screen';
+import { useFormatter } from '../../data/preferences';
+import { useSetting } from '../../data/settingsCache';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { ChipBar } from '../../ui/ChipBar';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { EmptyView } from '../../ui/EmptyView';
+import { LocomotiveDrawing } from '../../ui/LocomotiveDrawing';
+import { createOptions } from '../../ui/options';
+import { RoundButton } from '../../ui/RoundButton';
+import { SearchField } from '../../ui/SearchField';
+import { SortButton } from '../../ui/SortButton';
+import { LocomotiveCard } from './LocomotiveCard';
+import { useLocomotiveCountsQuery, useLocomotivesQuery } from './queries';
+
+const sortSchema = z.enum(LOCOMOTIVE_SORTS);
+const SORT_OPTIONS = createOptions(LOCOMOTIVE_SORTS, {
+  road: 'Road name',
+  number: 'Road number',
+  model: 'Model',
+  address: 'DCC address',
+  newest: 'Newest first',
+});
+
+export function LocomotiveRoster({ segmentedControl }: { segmentedControl: ReactNode }) {
+  const navigation = useNavigation();
+  const { formatCount, formatNumber } = useFormatter();
+  const [search, setSearch] = useState('');
+  const [availability, setAvailability] = useState<Availability>();
+  const [hasSharedAddress, setHasSharedAddress] = useState(false);
+  const [sort, setSort] = useSetting('locomotiveSort', sortSchema, 'road');
+  const filter = { search, availability, hasSharedAddress, sort };
+  const locomotivesQuery = useLocomotivesQuery(filter);
+  const { data: counts } = useLocomotiveCountsQuery();
+  const hasLocomotives = counts !== undefined && counts.totalCount > 0;
+
+  const addLocomotive = () => navigation.navigate('LocomotiveEditor', {});
+
+  function clearFilters() {
+    setSearch('');
+    setAvailability(undefined);
+    setHasSharedAddress(false);
+  }
+
+  return (
+    <Screen
+      title="Roster"
+      subtitle={
+        hasLocomotives
+          ? `${formatCount(counts.totalCount, 'locomotive')} · ${formatNumber(counts.availableCount)} available`
+          : undefined
+      }
+      isTab
+      actions={
+        <RoundButton icon="plus" label="New locomotive" variant="primary" onPress={addLocomotive} />
+      }
+    >
+      <ContentColumn>
+        {segmentedControl}
+        {hasLocomotives && (
+          <>
+            <SearchField
+              value={search}
+              onChange={setSearch}
+              placeholder="Road, number, model or address"
+            >
+              <SortButton options={SORT_OPTIONS} value={sort} onChange={setSort} />
+            </SearchField>
+            <ChipBar>
+              <Chip
+                role="radio"
+                label="All"
+                isSelected={!availability}
+                onPress={() => setAvailability(undefined)}
+              />
+              {AVAILABILITIES.map((value) => (
+                <Chip
+                  key={value}
+                  role="radio"
+                  label={AVAILABILITY_LABELS[value]}
+                  isSelected={value === availability}
+                  onPress={() => setAvailability(value)}
+                />
+              ))}
+              {(counts.sharedAddressCount > 0 || hasSharedAddress) && (
+                <Chip
+                  role="checkbox"
+                  label="Shared address"
+                  isSelected={hasSharedAddress}
+                  onPress={() => setHasSharedAddress(!hasSharedAddress)}
+                />
+              )}
+            </ChipBar>
+          </>
+        )}
+      </ContentColumn>
+      <RecordList
+        query={locomotivesQuery}
+        filter={filter}
+        appearance="cards"
+        renderRow={(locomotive) => <LocomotiveCard locomotive={locomotive} />}
+        emptyView={
+          hasLocomotives ? (
+            <NoMatchesView onClearFilters={clearFilters} />
+          ) : (
+            <EmptyView
+              picture={{ drawing: <LocomotiveDrawing width={260} color="outline" showsTrack /> }}
+              title="Add your first locomotive"
+            >
+              <Button label="Add locomotive" onPress={addLocomotive} />
+              <Button
+                label="Import a roster"
+                variant="link"
+                onPress={() => navigation.navigate('Import', { target: 'locomotives' })}
+              />
+            </EmptyView>
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import type { CarInput } from '@yardbook/core/rollingStock/schema';
+import type { EditorParams, ScreenMap } from '../../navigation/screenMap';
+import { PendingScreen } from '../PendingScreen';
+
+export type RollingStockRoutes = {
+  CarEditor: EditorParams<CarInput>;
+};
+
+export const ROLLING_STOCK_SCREENS: ScreenMap<RollingStockRoutes> = {
+  CarEditor: PendingScreen,
+};

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { useSetting } from '../../data/settingsCache';
+import { createOptions } from '../../ui/options';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { LocomotiveRoster } from '../locomotives/LocomotiveRoster';
+import { RollingStockRoster } from '../rollingStock/RollingStockRoster';
+
+const segmentSchema = z.enum(['locomotives', 'rollingStock']);
+const SEGMENT_OPTIONS = createOptions(segmentSchema.options, {
+  locomotives: 'Locomotives',
+  rollingStock: 'Rolling Stock',
+});
+
+export function RosterScreen() {
+  const [segment, setSegment] = useSetting('rosterSegment', segmentSchema, 'locomotives');
+  const Roster = segment === 'locomotives' ? LocomotiveRoster : RollingStockRoster;
+  return (
+    <Roster
+      segmentedControl={
+        <SegmentedControl
+          label="Equipment"
+          options={SEGMENT_OPTIONS}
+          value={segment}
+          onChange={setSegment}
+        />
+      }
+    />
+  );
+}

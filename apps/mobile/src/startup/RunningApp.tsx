@@ -1,0 +1,31 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { OperationProvider } from '../data/OperationProvider';
+import { PreferencesProvider, useThemeChoice } from '../data/preferences';
+import { createQueryClient } from '../data/queryClient';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { DialogProvider } from '../ui/ConfirmDialog';
+import { ToastProvider } from '../ui/Toast';
+import { ThemeProvider } from './ThemeProvider';
+
+/** The app once its database and settings are open. */
+export function RunningApp() {
+  const [themeChoice] = useThemeChoice();
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  return (
+    <ThemeProvider choice={themeChoice}>
+      <QueryClientProvider client={queryClient}>
+        <PreferencesProvider>
+          <DialogProvider>
+            <ToastProvider>
+              <OperationProvider>
+                <RootNavigator />
+              </OperationProvider>
+            </ToastProvider>
+          </DialogProvider>
+        </PreferencesProvider>
+      </QueryClientProvider>
+    </ThemeProvider>
+  );
+}
