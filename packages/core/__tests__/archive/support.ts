@@ -16,7 +16,7 @@ export async function readEntryTexts(files: FileStore): Promise<Record<string, s
   try {
     const texts: Record<string, string> = {};
     for (const entry of archive.entries)
-      texts[entry.name] = await archive.readUtf8Entry(entry, READ_OPTIONS);
+      texts[entry.name] = Buffer.from(await archive.readEntry(entry, READ_OPTIONS)).toString();
     return texts;
   } finally {
     await archive.close();

@@ -13,7 +13,6 @@ import {
 import { inflateEntry } from './compression';
 import { CorruptArchiveError, UnsupportedArchiveError } from './errors';
 import { locateEntryData, readDirectory } from './readDirectory';
-import { createUtf8Decoder } from './utf8';
 import { METHOD_DEFLATE, METHOD_STORE, type ArchiveEntry } from './zipFormat';
 
 /** Deflate enlarges incompressible data by far less than this. Bounds the memory of a false size. */
@@ -34,7 +33,12 @@ interface ExtractOptions extends ReadOptions {
 export interface Archive {
   entries: readonly ArchiveEntry[];
   readEntry(entry: ArchiveEntry, options: ReadOptions): Promise<Uint8Array>;
-  readUtf8Entry(entry: ArchiveEntry, options: ReadOptions): Promise<string>;
+  /** The checksum is known only at the end, so trust no chunk until this resolves. */
+  streamEntry(
+    entry: ArchiveEntry,
+    options: ReadOptions,
+    consumeChunk: ChunkConsumer,
+  ): Promise<void>;
   /** Leaves no file at `targetPath` when it rejects. */
   extractEntry(entry: ArchiveEntry, targetPath: string, options: ExtractOptions): Promise<void>;
   close(): Promise<void>;
@@ -135,14 +139,8 @@ export async function openArchive(files: FileStore, path: string): Promise<Archi
       await streamEntryWithCrc(reader, entry, options, (chunk) => void chunks.push(chunk));
       return concatenateBytes(chunks);
     },
-    async readUtf8Entry(entry, options) {
-      const decoder = createUtf8Decoder();
-      const parts: string[] = [];
-      await streamEntryWithCrc(reader, entry, options, (chunk) => {
-        parts.push(decoder.decode(chunk, { stream: true }));
-      });
-      return parts.join('') + decoder.decode();
-    },
+    streamEntry: (entry, options, consumeChunk) =>
+      streamEntryWithCrc(reader, entry, options, consumeChunk),
     extractEntry: (entry, targetPath, options) =>
       extractEntry(files, reader, entry, targetPath, options),
     close: () => reader.close(),

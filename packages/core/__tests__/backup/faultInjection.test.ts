@@ -1,0 +1,79 @@
+import { isDeepStrictEqual } from 'node:util';
+import { createBackup } from '../../src/backup/createBackup';
+import { eraseAllData } from '../../src/backup/eraseData';
+import { restoreBackup } from '../../src/backup/restoreBackup';
+import { listStoredBackups } from '../../src/backup/storedBackups';
+import type { CoreContext } from '../../src/context';
+import { prepareFaultScenario, type FaultScenario } from '../support/faultInjection';
+import { insertFullCollection, TEST_PREFERENCES } from '../support/fullCollection';
+import { insertItem } from '../support/records';
+import { readStoredData } from '../support/storedData';
+import { createBackupBytes } from './support';
+
+const TIMEOUT_MS = 600_000;
+
+async function readDataAndBackups(context: CoreContext) {
+  const backups = await listStoredBackups(context.files);
+  const checksums = await Promise.all(backups.map(({ path }) => context.files.calculateMd5(path)));
+  return { data: await readStoredData(context), checksums };
+}
+
+/** Leaves one file of the backup identical, one damaged, and one absent along with its record. */
+async function setUpRestore(context: CoreContext): Promise<void> {
+  const { photo, pdfPath } = await insertFullCollection(context);
+  await context.files.writeBytes('picked', await createBackupBytes(context));
+  await context.files.writeBytes(photo.fileUri, Buffer.from('damaged'));
+  await context.database.deleteFrom('Reference').execute();
+  await context.files.deleteFile(pdfPath);
+  await insertItem(context, { name: 'Added after the backup' });
+}
+
+const SCENARIOS: Record<string, FaultScenario<unknown>> = {
+  backup: {
+    setUp: insertFullCollection,
+    runOperation: (context) => createBackup(context, TEST_PREFERENCES),
+    readState: readDataAndBackups,
+  },
+  restore: {
+    setUp: setUpRestore,
+    runOperation: (context) => restoreBackup(context, 'picked', TEST_PREFERENCES),
+    readState: readStoredData,
+  },
+  erase: {
+    setUp: insertFullCollection,
+    runOperation: (context) => eraseAllData(context, TEST_PREFERENCES),
+    readState: readStoredData,
+  },
+};
+
+describe.each(Object.entries(SCENARIOS))('%s', (_, scenario) => {
+  test(
+    'leaves the old state if it rejects and the new state if it resolves, whichever call fails',
+    async () => {
+      const { oldState, newState, callNames, failCall } = await prepareFaultScenario(scenario);
+      expect(newState).not.toEqual(oldState);
+
+      for (const [callIndex, callName] of callNames.entries()) {
+        const { isRejected, state } = await failCall(callIndex);
+
+        expect({ callName, state }).toEqual({ callName, state: isRejected ? oldState : newState });
+      }
+    },
+    TIMEOUT_MS,
+  );
+
+  test(
+    'switches from wholly old to wholly new at one call, wherever the process is killed',
+    async () => {
+      const { oldState, newState, crashAtEachCall } = await prepareFaultScenario(scenario);
+
+      const stateNames = (await crashAtEachCall()).map((state) => {
+        if (isDeepStrictEqual(state, oldState)) return 'old';
+        return isDeepStrictEqual(state, newState) ? 'new' : 'mixed';
+      });
+
+      expect(stateNames.join(' ')).toMatch(/^(old )+(new ?)+$/);
+    },
+    TIMEOUT_MS,
+  );
+});

@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+import { createBackup } from '../../src/backup/createBackup';
+import { eraseAllData } from '../../src/backup/eraseData';
+import { restoreBackup } from '../../src/backup/restoreBackup';
+import type { CoreContext } from '../../src/context';
+import { insertRecords } from '../../src/database/writeRecords';
+import { TEST_PREFERENCES } from '../support/fullCollection';
+import { readStoredData } from '../support/storedData';
+import { createTestContext } from '../support/testContext';
+import { collectionArbitrary, insertCollection } from './collectionArbitrary';
+
+async function runRoundTrip(context: CoreContext): Promise<void> {
+  const { path } = await createBackup(context, TEST_PREFERENCES);
+  await eraseAllData(context, TEST_PREFERENCES);
+  await restoreBackup(context, path, TEST_PREFERENCES);
+}
+
+test('restores every field of every table and the bytes of every file', async () => {
+  await fc.assert(
+    fc.asyncProperty(collectionArbitrary, async (collection) => {
+      const context = await createTestContext();
+      await insertCollection(context, collection);
+      const expectedData = await readStoredData(context);
+
+      await runRoundTrip(context);
+
+      expect(await readStoredData(context)).toEqual(expectedData);
+      await context.database.destroy();
+    }),
+    { seed: 11, numRuns: 40 },
+  );
+});
+
+test('restores a table that spans several pages and chunks', async () => {
+  const context = await createTestContext();
+  const categories = Array.from({ length: 2000 }, (_, index) => ({
+    id: context.createId(),
+    name: `貨車 🚃 ${index}`,
+  }));
+  await insertRecords(context.database, 'Category', categories);
+  const expectedData = await readStoredData(context);
+
+  await runRoundTrip(context);
+
+  expect(await readStoredData(context)).toEqual(expectedData);
+});

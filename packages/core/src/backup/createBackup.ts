@@ -1,0 +1,126 @@
+import { createArchiveWriter } from '../archive/archiveWriter';
+import type { CoreContext } from '../context';
+import type { FileStore } from '../files/fileStore';
+import type { Preferences } from '../preferences/schema';
+import {
+  createProgressReporter,
+  scaleProgress,
+  type OperationOptions,
+  type ProgressReporter,
+} from '../progress';
+import { readBackup } from './backupReader';
+import { BackupVerificationError, CorruptBackupError, NotABackupError } from './errors';
+import { processFiles } from './mediaFiles';
+import type { MissingFileOwner } from './missingFiles';
+import { MANIFEST_NAME, type BackupFile } from './schema';
+import { createBackupPath, type BackupKind } from './storedBackups';
+import { countRecords, sumRecordCounts } from './tableData';
+import { runInTemporaryDirectory } from './temporaryDirectory';
+import { writeManifest } from './writeManifest';
+
+export interface CreatedBackup {
+  path: string;
+  createdAt: string;
+  missingFileOwners: MissingFileOwner[];
+}
+
+interface PendingBackup {
+  manifestPath: string;
+  archivePath: string;
+  verificationPath: string;
+  createdAt: Date;
+  backupFiles: BackupFile[];
+}
+
+async function writeArchive(
+  files: FileStore,
+  { manifestPath, archivePath, createdAt, backupFiles }: PendingBackup,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  const writer = await createArchiveWriter(files, archivePath, createdAt);
+  try {
+    await writer.addBytes(
+      MANIFEST_NAME,
+      await files.readBytes(manifestPath),
+      scaleProgress(reportProgress, 0, 0.1),
+    );
+    await processFiles(backupFiles, scaleProgress(reportProgress, 0.1, 1), ({ path }, report) =>
+      writer.addFile(path, path, report),
+    );
+    await writer.finish();
+  } catch (error) {
+    await writer.abort();
+    throw error;
+  }
+}
+
+/** Reads every entry back from storage, the way a restore will. */
+async function verifyArchive(
+  files: FileStore,
+  { archivePath, verificationPath, backupFiles }: PendingBackup,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  try {
+    await readBackup(files, archivePath, async (reader) => {
+      await reader.verifyManifest(scaleProgress(reportProgress, 0, 0.1));
+      await processFiles(backupFiles, scaleProgress(reportProgress, 0.1, 1), (file, report) =>
+        reader.extractFile(file, verificationPath, report),
+      );
+    });
+  } catch (cause) {
+    if (cause instanceof CorruptBackupError || cause instanceof NotABackupError)
+      throw new BackupVerificationError(`${archivePath} failed verification`, { cause });
+    throw cause;
+  }
+}
+
+/** Writes under a temporary name, verifies, then renames, so that every stored backup is whole. */
+function writeBackup(
+  context: CoreContext,
+  kind: BackupKind,
+  preferences: Preferences,
+  reportProgress: ProgressReporter,
+): Promise<CreatedBackup> {
+  const { files } = context;
+  const createdAt = context.getNow();
+  return runInTemporaryDirectory(context, async (directory) => {
+    const manifestPath = `${directory}/${MANIFEST_NAME}`;
+    const { backupFiles, missingFileOwners } = await writeManifest(
+      context,
+      manifestPath,
+      { createdAt: createdAt.toISOString(), preferences },
+      scaleProgress(reportProgress, 0, 0.1),
+    );
+    const pendingBackup = {
+      manifestPath,
+      archivePath: `${directory}/archive`,
+      verificationPath: `${directory}/verification`,
+      createdAt,
+      backupFiles,
+    };
+    await writeArchive(files, pendingBackup, scaleProgress(reportProgress, 0.1, 0.85));
+    await verifyArchive(files, pendingBackup, scaleProgress(reportProgress, 0.85, 1));
+    const path = await createBackupPath(files, kind, createdAt);
+    await files.moveFile(pendingBackup.archivePath, path);
+    return { path, createdAt: createdAt.toISOString(), missingFileOwners };
+  });
+}
+
+export function createBackup(
+  context: CoreContext,
+  preferences: Preferences,
+  options: OperationOptions = {},
+): Promise<CreatedBackup> {
+  return writeBackup(context, 'manual', preferences, createProgressReporter(options));
+}
+
+/** Backs up data that is about to be replaced. Resolves to null when there is none. */
+export async function createSafetyCopy(
+  context: CoreContext,
+  kind: Exclude<BackupKind, 'manual'>,
+  preferences: Preferences,
+  reportProgress: ProgressReporter,
+): Promise<CreatedBackup | null> {
+  const recordCount = sumRecordCounts(await countRecords(context.database));
+  return recordCount === 0 ? null : writeBackup(context, kind, preferences, reportProgress);
+}

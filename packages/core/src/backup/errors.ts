@@ -1,0 +1,15 @@
+export class NotABackupError extends Error {}
+
+export class CorruptBackupError extends Error {}
+
+export class NewerBackupError extends Error {
+  constructor(formatVersion: number, supportedVersion: number) {
+    super(`Backup formatVersion ${formatVersion} exceeds supported version ${supportedVersion}`);
+  }
+}
+
+/** The backup was zipped again with a password, split, or compressed with an unknown method. */
+export class UnsupportedBackupError extends Error {}
+
+/** A backup that was just written did not read back as written. */
+export class BackupVerificationError extends Error {}
