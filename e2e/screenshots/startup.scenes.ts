@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+import type { FaultName } from '../../dev/browser/faults';
+import { injectFault } from '../support/faults';
+import type { Scene } from './scenes';
+
+async function restartWithFault(page: Page, fault: FaultName, expectedTitle: string) {
+  await injectFault(page, fault);
+  await page.reload();
+  await page.getByRole('heading', { name: expectedTitle }).waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'first-list',
+    data: 'sample',
+    reachState: (page) => page.getByText('BN 2085').waitFor(),
+  },
+  {
+    name: 'database-fails-to-open',
+    data: 'empty',
+    reachState: (page) => restartWithFault(page, 'sqlOpen', 'Your records couldn’t be opened'),
+  },
+  {
+    name: 'database-from-newer-app',
+    data: 'empty',
+    reachState: (page) => restartWithFault(page, 'newerDatabase', 'Update Yardbook'),
+  },
+];
