@@ -33,7 +33,36 @@ export const jobStepSchema = z.object({
 
 export const jobLocoSchema = z.object({ jobId: idSchema, locomotiveId: idSchema });
 
+const editableJobSchema = jobSchema.pick({
+  name: true,
+  startLocationId: true,
+  startTrackId: true,
+  endLocationId: true,
+  endTrackId: true,
+  description: true,
+});
+
+export const jobInputSchema = editableJobSchema.extend({
+  locomotiveIds: z.array(idSchema),
+  /** In order. A step keeps its `completedAt` for as long as it keeps its id. */
+  steps: z.array(jobStepSchema.pick({ id: true, text: true })),
+});
+
 export type JobStatus = (typeof JOB_STATUSES)[number];
 export type Job = z.infer<typeof jobSchema>;
 export type JobStep = z.infer<typeof jobStepSchema>;
 export type JobLoco = z.infer<typeof jobLocoSchema>;
+export type JobInput = z.infer<typeof jobInputSchema>;
+
+export function createBlankJob(): JobInput {
+  return {
+    name: '',
+    description: null,
+    startLocationId: '',
+    startTrackId: null,
+    endLocationId: '',
+    endTrackId: null,
+    locomotiveIds: [],
+    steps: [],
+  };
+}

@@ -54,3 +54,12 @@ export type Layout = z.infer<typeof layoutSchema>;
 export type Location = z.infer<typeof locationSchema>;
 export type Track = z.infer<typeof trackSchema>;
 export type Fixture = z.infer<typeof fixtureSchema>;
+export type FixtureKind = (typeof FIXTURE_KINDS)[number];
+export type LayoutInput = z.infer<typeof layoutInputSchema>;
+export type LocationInput = z.infer<typeof locationInputSchema>;
+export type TrackInput = z.infer<typeof trackInputSchema>;
+export type FixtureInput = z.infer<typeof fixtureInputSchema>;
+
+export function createBlankLayout(): LayoutInput {
+  return { name: '', scale: '', gauge: '', widthCm: null, lengthCm: null, era: null, notes: null };
+}
