@@ -25,3 +25,8 @@ export const taskSchema = taskInputSchema.extend({
 
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type Task = z.infer<typeof taskSchema>;
+export type TaskInput = z.infer<typeof taskInputSchema>;
+
+export function createBlankTask(): TaskInput {
+  return { title: '', categoryId: null, priority: 'Medium', dueDate: null };
+}

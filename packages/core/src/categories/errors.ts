@@ -1,0 +1,5 @@
+export class DuplicateCategoryError extends Error {
+  constructor(readonly existingName: string) {
+    super(`A Category row named "${existingName}" already exists`);
+  }
+}
