@@ -1,59 +1,27 @@
 import type { CoreContext } from '../context';
+import { FileTooLargeError } from '../errors';
 import { deleteReleasedFiles } from '../files/cleanup';
-import { PHOTO_DIRECTORY } from '../files/paths';
-import { UnreadableImageError } from './errors';
-import type { DecodedImage } from './imageProcessor';
+import { MAX_MEDIA_FILE_BYTES } from '../limits';
+import { createProgressReporter, type OperationOptions } from '../progress';
+import { decodePhoto, savePhotoFiles } from './photoFiles';
+import { listPhotoPaths } from './photoPaths';
 import type { PhotoDraft } from './schema';
 
-const MAX_PHOTO_DIMENSION = 2560;
-const MAX_THUMBNAIL_DIMENSION = 384;
-const PHOTO_QUALITY = 0.85;
-const THUMBNAIL_QUALITY = 0.75;
-
-function createPhotoPath({ createId }: CoreContext): string {
-  return `${PHOTO_DIRECTORY}/${createId()}.jpg`;
+interface ImageSource {
+  uri: string;
+  /** Null when the picker does not report it. */
+  byteCount: number | null;
 }
 
-async function saveScaledJpeg(
-  image: DecodedImage,
-  path: string,
-  maxDimension: number,
-  quality: number,
-) {
-  const scale = maxDimension / Math.max(image.width, image.height);
-  if (scale >= 1) return image.saveJpeg(path, quality);
-  const scaledImage = await image.resize({
-    width: Math.max(1, Math.round(image.width * scale)),
-    height: Math.max(1, Math.round(image.height * scale)),
-  });
-  try {
-    await scaledImage.saveJpeg(path, quality);
-  } finally {
-    scaledImage.release();
-  }
-}
-
-/** Writes a new photo file and its thumbnail, or neither. */
-async function savePhotoFiles(context: CoreContext, image: DecodedImage) {
-  const fileUri = createPhotoPath(context);
-  const thumbnailUri = createPhotoPath(context);
-  try {
-    await saveScaledJpeg(image, fileUri, MAX_PHOTO_DIMENSION, PHOTO_QUALITY);
-    await saveScaledJpeg(image, thumbnailUri, MAX_THUMBNAIL_DIMENSION, THUMBNAIL_QUALITY);
-    return { fileUri, thumbnailUri };
-  } catch (error) {
-    await deleteReleasedFiles(context, [fileUri, thumbnailUri]);
-    throw error;
-  }
+export interface IntakeResult {
+  photos: PhotoDraft[];
+  /** One for each source that could not be stored. */
+  errors: unknown[];
 }
 
 /** Stores any image as an upright JPEG without metadata, plus a thumbnail. */
 export async function ingestPhoto(context: CoreContext, sourceUri: string): Promise<PhotoDraft> {
-  const image = await context.images
-    .decodeImage(sourceUri, MAX_PHOTO_DIMENSION)
-    .catch((error: unknown) => {
-      throw new UnreadableImageError(sourceUri, error);
-    });
+  const image = await decodePhoto(context, sourceUri);
   try {
     const paths = await savePhotoFiles(context, image);
     return {
@@ -66,4 +34,34 @@ export async function ingestPhoto(context: CoreContext, sourceUri: string): Prom
   } finally {
     image.release();
   }
+}
+
+/**
+ * Ingests one image at a time, to bound memory use. A source that fails does not stop the others.
+ * Cancellation deletes the files written so far.
+ */
+export async function ingestPhotos(
+  context: CoreContext,
+  sources: readonly ImageSource[],
+  options: OperationOptions = {},
+): Promise<IntakeResult> {
+  const reportProgress = createProgressReporter(options);
+  const photos: PhotoDraft[] = [];
+  const errors: unknown[] = [];
+  try {
+    for (const [index, { uri, byteCount }] of sources.entries()) {
+      try {
+        if (byteCount !== null && byteCount > MAX_MEDIA_FILE_BYTES)
+          throw new FileTooLargeError(byteCount, MAX_MEDIA_FILE_BYTES);
+        photos.push(await ingestPhoto(context, uri));
+      } catch (error) {
+        errors.push(error);
+      }
+      await reportProgress((index + 1) / sources.length);
+    }
+  } catch (cancellation) {
+    await deleteReleasedFiles(context, listPhotoPaths(photos));
+    throw cancellation;
+  }
+  return { photos, errors };
 }

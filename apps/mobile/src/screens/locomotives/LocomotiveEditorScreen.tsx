@@ -9,6 +9,8 @@ import {
 import { formatLocomotiveName } from '@yardbook/core/text/labels';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { PhotoField } from '../../components/PhotoField';
+import { useEditorPhotos } from '../../components/photos/useEditorPhotos';
 import { Screen } from '../../components/Screen';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { SaveFooter } from '../../forms/SaveFooter';
@@ -59,6 +61,7 @@ function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
     onInvalidField: (fieldName) =>
       setTab(TABS.find((name) => TAB_FIELDS[name].includes(fieldName)) ?? tab),
   });
+  useEditorPhotos(form);
 
   function closeAfterSave(values: LocomotiveInput) {
     showToast(`${formatLocomotiveName(values)} saved`);
@@ -97,6 +100,7 @@ function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
           {tab === 'Basic A' && <BasicAFields />}
           {tab === 'Basic B' && <BasicBFields locomotiveId={id} />}
           {tab === 'Functions' && <FunctionFields locomotiveId={id} />}
+          {tab === 'Photos' && <PhotoField />}
         </ScrollContent>
         <SaveFooter
           isSaving={isSaving}

@@ -2,7 +2,7 @@ import type { ScreenMap } from '../../navigation/screenMap';
 import { PendingScreen } from '../PendingScreen';
 
 export type PhotosRoutes = {
-  PhotoViewer: undefined;
+  PhotoViewer: { editorKey: string; photoId: string };
 };
 
 export const PHOTOS_SCREENS: ScreenMap<PhotosRoutes> = {
