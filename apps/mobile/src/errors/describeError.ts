@@ -56,6 +56,6 @@ export function describeError(error: unknown): string {
     describeCarsError(error) ??
     describeReportsError(error) ??
     describeCommonError(error) ??
-    'Something went wrong, and your saved records have not changed. Try again. If it keeps happening, close and reopen Yardbook.'
+    'Something went wrong. Your saved records have not changed. If it keeps happening, close and reopen Yardbook.'
   );
 }

@@ -4,6 +4,7 @@ import { createStylesHook, radii, spacing } from '../theme';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
+import { useIsNarrow } from './useIsNarrow';
 
 interface SearchFieldProps {
   value: string;
@@ -22,6 +23,7 @@ export function SearchField({
   children,
 }: SearchFieldProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.field}>
       <Icon name="magnify" size={20} color="textSecondary" />
@@ -30,7 +32,7 @@ export function SearchField({
         aria-label={`Search: ${placeholder}`}
         value={value}
         onChangeText={onChange}
-        placeholder={placeholder}
+        placeholder={isNarrow ? 'Search' : placeholder}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

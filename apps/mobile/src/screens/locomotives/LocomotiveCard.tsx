@@ -28,7 +28,7 @@ export const LocomotiveCard = memo(function LocomotiveCard({
     >
       <LocomotiveThumbnail path={locomotive.thumbnailUri} width={88} />
       <Fill>
-        <AppText variant="title" numberOfLines={2}>
+        <AppText variant="title" numberOfLines={6}>
           {formatLocomotiveName(locomotive)}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -31,9 +31,9 @@ export function LocomotiveMenu({ id, name, hasChanges, onDeleted }: LocomotiveMe
 
   function openDuplicate() {
     // An editor with unsaved changes stays in the stack, so that they are not lost.
-    const createAction = hasChanges ? StackActions.push : StackActions.replace;
+    const method = hasChanges ? 'push' : 'replace';
     navigation.dispatch(
-      createAction('LocomotiveEditor', { draft: createDuplicateDraft(getValues()) }),
+      StackActions[method]('LocomotiveEditor', { draft: createDuplicateDraft(getValues()) }),
     );
   }
 

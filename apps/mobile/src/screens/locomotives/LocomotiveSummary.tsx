@@ -35,11 +35,11 @@ export function LocomotiveSummary({ control }: { control: Control<LocomotiveInpu
       <LocomotiveThumbnail path={photos[0]?.thumbnailUri} width={isNarrow ? 88 : 112} />
       <Fill>
         <Column gap="xs">
-          <AppText variant="heading" numberOfLines={1}>
+          <AppText variant="heading" numberOfLines={2}>
             {formatLocomotiveName({ roadName, roadNumber }) || 'New locomotive'}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {description || 'Start with the number and model'}
+            {description || 'No model yet'}
           </AppText>
           <Row>
             <AvailabilityBadge availability={availability} />
