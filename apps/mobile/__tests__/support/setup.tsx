@@ -5,6 +5,11 @@ import type * as ReactNative from 'react-native';
 // Screens wait for real SQLite and files, which can be slow on a loaded CI machine.
 configure({ asyncUtilTimeout: 10_000 });
 
+// Results of real I/O and navigation timers arrive outside act(), as they do on the phone.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );

@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+import { HELP_PAGES } from '../src/help/helpPages';
+import { fillField, openTab, pressButton, pressText } from './support/actions';
+import { createTestApp } from './support/testApp';
+
+test('opens the help page of the current screen', async () => {
+  const { launchApp } = await createTestApp();
+  await launchApp();
+  await pressButton('Add locomotive');
+  await screen.findByLabelText('Model');
+
+  await pressButton('Help for this screen');
+
+  expect(await screen.findByText(HELP_PAGES.LocomotiveEditor.summary)).toBeOnTheScreen();
+});
+
+test('searches the text of the help pages', async () => {
+  const { launchApp } = await createTestApp();
+  await launchApp();
+  await openTab('More');
+  await pressText('Help');
+
+  await fillField(/^Search:/, 'LATCHING whistle');
+
+  expect(screen.getByText(HELP_PAGES.LocomotiveEditor.summary)).toBeOnTheScreen();
+  expect(screen.queryByText(HELP_PAGES.More.summary)).not.toBeOnTheScreen();
+});
