@@ -112,10 +112,7 @@ export function getRelativeDate(dataSet: DataSet, dayOffset: number): string {
   return toCalendarDate(offsetNow(dataSet, dayOffset * MINUTES_PER_DAY));
 }
 
-export interface JobFields extends Omit<
-  Records['Job'],
-  'id' | 'sortOrder' | 'startedAt' | 'finishedAt'
-> {
+interface JobFields extends Omit<Records['Job'], 'id' | 'sortOrder' | 'startedAt' | 'finishedAt'> {
   locomotiveIds: string[];
   steps: string[];
 }

@@ -1,6 +1,6 @@
 import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
 
-/** Keeps the Expo CLI from using the network or opening windows. */
+/** Lets the Expo CLI run without internet, telemetry or windows of its own. */
 const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

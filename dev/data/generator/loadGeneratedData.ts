@@ -13,7 +13,7 @@ import { DECODERS, NOTES, ROAD_NAMES } from './vocabulary';
 const DRAWING_COUNT = 12;
 const PHOTO_BYTE_COUNT = 500_000;
 
-export interface GeneratorOptions {
+interface GeneratorOptions {
   size: DataSize;
   seed: number;
   /**
