@@ -1,0 +1,25 @@
+const MONTH = '(?:0?[1-9]|1[0-2]|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?)';
+const SEPARATOR = '[-/. ,]{1,2}';
+const DAY_OR_MONTH = `(?:\\d{1,2}|${MONTH})`;
+
+const YEAR_ONLY = /^(\d{4})(?:[.,]0+)?$/;
+const YEAR_LAST = new RegExp(`^(?:${DAY_OR_MONTH}${SEPARATOR}){1,2}(\\d{4})$`, 'i');
+const YEAR_FIRST = /^(\d{4})(?:[-/.]\d{1,2}){1,2}(?:[T ][\d:.]+Z?)?$/;
+const TWO_DIGIT_YEAR = new RegExp(`^(?:${MONTH}[-/ ])?(\\d{2})$`, 'i');
+
+export interface ParsedYear {
+  year: number;
+  /** A car's side is stenciled "11-18" for November 1918. */
+  isCenturyAssumed: boolean;
+  hasMonth: boolean;
+}
+
+export function parseYear(text: string): ParsedYear | null {
+  const yearOnly = YEAR_ONLY.exec(text)?.[1];
+  if (yearOnly) return { year: Number(yearOnly), isCenturyAssumed: false, hasMonth: false };
+  const fullYear = (YEAR_LAST.exec(text) ?? YEAR_FIRST.exec(text))?.[1];
+  if (fullYear) return { year: Number(fullYear), isCenturyAssumed: false, hasMonth: true };
+  const shortYear = TWO_DIGIT_YEAR.exec(text)?.[1];
+  if (!shortYear) return null;
+  return { year: 1900 + Number(shortYear), isCenturyAssumed: true, hasMonth: text !== shortYear };
+}
