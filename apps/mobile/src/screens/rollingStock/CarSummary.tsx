@@ -1,0 +1,41 @@
+import { joinParts } from '@yardbook/core/text/joinParts';
+import { formatCarName } from '@yardbook/core/text/labels';
+import { useWatch, type Control } from 'react-hook-form';
+import { Thumbnail } from '../../components/Thumbnail';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Column, Fill, Row } from '../../ui/Stack';
+import { useIsNarrow } from '../../ui/useIsNarrow';
+import type { CarFormValues } from './carForm';
+import { getCarTypeIcon } from './carTypes';
+
+/** The head of the editor, which follows the form's current values. */
+export function CarSummary({ control }: { control: Control<CarFormValues> }) {
+  const thumbnailWidth = useIsNarrow() ? 88 : 112;
+  const [reportingMark, number, carType, model, photos] = useWatch({
+    control,
+    name: ['reportingMark', 'number', 'carType', 'model', 'photos'],
+  });
+  return (
+    <Row gap="md">
+      <Thumbnail
+        path={photos[0]?.thumbnailUri}
+        width={thumbnailWidth}
+        height={Math.round(thumbnailWidth * 0.7)}
+        placeholder={
+          <Icon name={getCarTypeIcon(carType)} size={thumbnailWidth * 0.6} color="iconMuted" />
+        }
+      />
+      <Fill>
+        <Column gap="xs">
+          <AppText variant="heading" numberOfLines={1}>
+            {formatCarName({ reportingMark, number }) || 'New car'}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {joinParts([carType, model]) || 'Only the mark and number are required'}
+          </AppText>
+        </Column>
+      </Fill>
+    </Row>
+  );
+}
