@@ -1,10 +1,20 @@
+import type { ServiceOwner } from '@yardbook/core/serviceLog/schema';
 import type { ScreenMap } from '../../navigation/screenMap';
-import { PendingScreen } from '../PendingScreen';
+import { DueServiceScreen } from './DueServiceScreen';
+import {
+  ServiceEntryEditorScreen,
+  type ServiceEntryEditorParams,
+} from './ServiceEntryEditorScreen';
+import { ServiceLogScreen } from './ServiceLogScreen';
 
 export type ServiceLogRoutes = {
-  ServiceLog: { ownerType: 'loco' | 'car'; ownerId: string };
+  ServiceLog: ServiceOwner;
+  ServiceEntryEditor: ServiceEntryEditorParams;
+  DueService: undefined;
 };
 
 export const SERVICE_LOG_SCREENS: ScreenMap<ServiceLogRoutes> = {
-  ServiceLog: PendingScreen,
+  ServiceLog: ServiceLogScreen,
+  ServiceEntryEditor: ServiceEntryEditorScreen,
+  DueService: DueServiceScreen,
 };
