@@ -1,4 +1,3 @@
-import CRC32 from 'crc-32';
 import { FileTooLargeError } from '../errors';
 import { deleteReleasedFiles } from '../files/cleanup';
 import type { FileStore } from '../files/fileStore';
@@ -6,6 +5,7 @@ import { MAX_MEDIA_FILE_BYTES } from '../limits';
 import type { ProgressReporter } from '../progress';
 import { ignoreProgress, streamRange, type RangeReader } from './byteRanges';
 import { deflateBytes } from './compression';
+import { updateCrc32 } from './crc32';
 import { encodeDirectory, encodeLocalHeader } from './encodeRecords';
 import { TooManyEntriesError } from './errors';
 import { MAX_ARCHIVE_ENTRY_COUNT, METHOD_STORE, type ArchiveEntry } from './zipFormat';
@@ -26,11 +26,11 @@ async function calculateCrc32(reader: RangeReader, reportProgress: ProgressRepor
   let crc32 = 0;
   let readByteCount = 0;
   await streamRange(reader, { offset: 0, length: reader.byteCount }, (chunk) => {
-    crc32 = CRC32.buf(chunk, crc32);
+    crc32 = updateCrc32(crc32, chunk);
     readByteCount += chunk.length;
     return reportProgress(readByteCount / reader.byteCount);
   });
-  return crc32 >>> 0;
+  return crc32;
 }
 
 export async function createArchiveWriter(

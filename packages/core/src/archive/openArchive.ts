@@ -1,4 +1,3 @@
-import CRC32 from 'crc-32';
 import { FileTooLargeError } from '../errors';
 import { deleteReleasedFiles } from '../files/cleanup';
 import type { FileStore } from '../files/fileStore';
@@ -11,6 +10,7 @@ import {
   type RangeReader,
 } from './byteRanges';
 import { inflateEntry } from './compression';
+import { updateCrc32 } from './crc32';
 import { CorruptArchiveError, UnsupportedArchiveError } from './errors';
 import { locateEntryData, readDirectory } from './readDirectory';
 import { METHOD_DEFLATE, METHOD_STORE, type ArchiveEntry } from './zipFormat';
@@ -96,10 +96,10 @@ function assertChecksum<T extends string | number>(entry: ArchiveEntry, expected
 const streamEntryWithCrc: typeof streamEntry = async (reader, entry, options, consumeChunk) => {
   let crc32 = 0;
   await streamEntry(reader, entry, options, (chunk) => {
-    crc32 = CRC32.buf(chunk, crc32);
+    crc32 = updateCrc32(crc32, chunk);
     return consumeChunk(chunk);
   });
-  assertChecksum(entry, entry.crc32, crc32 >>> 0);
+  assertChecksum(entry, entry.crc32, crc32);
 };
 
 async function extractEntry(
