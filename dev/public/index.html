@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout on the phone. Without one, its list measures every row as empty. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

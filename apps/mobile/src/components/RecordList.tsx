@@ -7,6 +7,9 @@ import { useContentPadding } from '../ui/ContentColumn';
 import { GroupedRow } from '../ui/ListGroup';
 import { QueryView } from './QueryView';
 
+/** How far beyond the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 200;
+
 interface RecordListProps<Row> {
   query: QueryState<Row[]> & { loadNextPage?: () => void };
   renderRow: (row: Row) => ReactElement;
@@ -57,6 +60,7 @@ export function RecordList<Row extends { id: string }>({
               )
             }
             ListHeaderComponent={header}
+            drawDistance={DRAW_DISTANCE}
             onEndReached={query.loadNextPage}
             onEndReachedThreshold={2}
             maintainVisibleContentPosition={{ disabled: true }}
