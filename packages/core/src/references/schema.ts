@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStoredPathSchema, PDF_DIRECTORY } from '../files/paths';
 import { createRequiredTextSchema, idSchema, optionalTextSchema } from '../validation/fields';
+import { parseWebUrl } from './webUrl';
 
 export const REFERENCE_TYPES = ['Manual', 'Wiring', 'Link', 'Other'] as const;
 
@@ -12,4 +13,22 @@ export const referenceSchema = z.object({
   fileUri: createStoredPathSchema(PDF_DIRECTORY).nullable(),
 });
 
+/** A reference is a stored PDF, or else a link. */
+export const referenceInputSchema = referenceSchema
+  .omit({ id: true })
+  .superRefine(({ url, fileUri }, context) => {
+    if (fileUri !== null || parseWebUrl(url ?? '') !== null) return;
+    const message = url
+      ? 'Enter a web address such as example.com. Only http and https links can be opened.'
+      : 'Enter a web address.';
+    context.addIssue({ code: 'custom', path: ['url'], message });
+  })
+  .overwrite((input) => ({ ...input, url: parseWebUrl(input.url ?? '') ?? input.url }));
+
+export type ReferenceType = (typeof REFERENCE_TYPES)[number];
 export type Reference = z.infer<typeof referenceSchema>;
+export type ReferenceInput = z.infer<typeof referenceInputSchema>;
+
+export function createBlankReference(): ReferenceInput {
+  return { title: '', type: 'Link', url: null, fileUri: null };
+}

@@ -1,5 +1,7 @@
 import type { ScreenMap } from '../../navigation/screenMap';
-import { PendingScreen } from '../PendingScreen';
+import { PdfViewerScreen } from './PdfViewerScreen';
+import { ReferenceEditorScreen } from './ReferenceEditorScreen';
+import { ReferencesScreen } from './ReferencesScreen';
 
 export type ReferencesRoutes = {
   References: undefined;
@@ -8,7 +10,7 @@ export type ReferencesRoutes = {
 };
 
 export const REFERENCES_SCREENS: ScreenMap<ReferencesRoutes> = {
-  References: PendingScreen,
-  ReferenceEditor: PendingScreen,
-  PdfViewer: PendingScreen,
+  References: ReferencesScreen,
+  ReferenceEditor: ReferenceEditorScreen,
+  PdfViewer: PdfViewerScreen,
 };
