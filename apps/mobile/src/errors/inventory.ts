@@ -1,3 +1,7 @@
-export function describeInventoryError(_error: unknown): string | undefined {
+import { DuplicateCategoryError } from '@yardbook/core/categories/errors';
+
+export function describeInventoryError(error: unknown): string | undefined {
+  if (error instanceof DuplicateCategoryError)
+    return `You already have a category named “${error.existingName}”.`;
   return undefined;
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
-import type { PageRange } from '../database/readRecords';
+import { getRecord, type PageRange } from '../database/readRecords';
 import type { Database } from '../database/tables';
+import type { TaskInput } from './schema';
 
 export interface TaskFilter {
   /** False selects Open and InProgress tasks. Undefined selects all. */
@@ -46,4 +47,9 @@ export function getTaskCounts(database: Database) {
       fn.countAll<number>().filterWhere('status', '=', 'Done').as('doneCount'),
     ])
     .executeTakeFirstOrThrow();
+}
+
+export async function getTaskInput(database: Database, id: string): Promise<TaskInput> {
+  const { title, categoryId, priority, dueDate } = await getRecord(database, 'Task', id);
+  return { title, categoryId, priority, dueDate };
 }

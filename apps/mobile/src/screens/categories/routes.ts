@@ -1,10 +1,10 @@
 import type { ScreenMap } from '../../navigation/screenMap';
-import { PendingScreen } from '../PendingScreen';
+import { CategoriesScreen } from './CategoriesScreen';
 
 export type CategoriesRoutes = {
   Categories: undefined;
 };
 
 export const CATEGORIES_SCREENS: ScreenMap<CategoriesRoutes> = {
-  Categories: PendingScreen,
+  Categories: CategoriesScreen,
 };

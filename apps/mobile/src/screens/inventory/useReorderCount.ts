@@ -1,3 +1,5 @@
+import { useInventoryTotalsQuery } from './queries';
+
 export function useReorderCount(): number {
-  return 0;
+  return useInventoryTotalsQuery().data?.reorderCount ?? 0;
 }

@@ -1,10 +1,10 @@
 import type { ScreenMap } from '../../navigation/screenMap';
-import { PendingScreen } from '../PendingScreen';
+import { SettingsScreen } from './SettingsScreen';
 
 export type SettingsRoutes = {
   Settings: undefined;
 };
 
 export const SETTINGS_SCREENS: ScreenMap<SettingsRoutes> = {
-  Settings: PendingScreen,
+  Settings: SettingsScreen,
 };

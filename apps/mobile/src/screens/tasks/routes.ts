@@ -1,5 +1,6 @@
 import type { ScreenMap } from '../../navigation/screenMap';
-import { PendingScreen } from '../PendingScreen';
+import { TaskEditorScreen } from './TaskEditorScreen';
+import { TasksScreen } from './TasksScreen';
 
 export type TasksRoutes = {
   Tasks: undefined;
@@ -7,6 +8,6 @@ export type TasksRoutes = {
 };
 
 export const TASKS_SCREENS: ScreenMap<TasksRoutes> = {
-  Tasks: PendingScreen,
-  TaskEditor: PendingScreen,
+  Tasks: TasksScreen,
+  TaskEditor: TaskEditorScreen,
 };

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { getTaskCounts, listTasks } from '@yardbook/core/tasks/queries';
+import { useState } from 'react';
+import { RecordList } from '../../components/RecordList';
+import { Screen } from '../../components/Screen';
+import { useFormatter } from '../../data/preferences';
+import { useDatabaseQuery, usePagedQuery } from '../../data/queries';
+import { Button } from '../../ui/Button';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { EmptyView } from '../../ui/EmptyView';
+import { createOptions } from '../../ui/options';
+import { RoundButton } from '../../ui/RoundButton';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { TaskCard } from './TaskCard';
+
+const SEGMENTS = ['Open', 'Done'] as const;
+
+export function TasksScreen() {
+  const navigation = useNavigation();
+  const { formatNumber } = useFormatter();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Open');
+  const { data: counts } = useDatabaseQuery(['taskCounts'], getTaskCounts);
+  const hasTasks = counts !== undefined && counts.openCount + counts.doneCount > 0;
+  const filter = { isDone: hasTasks && segment === 'Done' };
+  const tasksQuery = usePagedQuery(['tasks', filter], (database, page) =>
+    listTasks(database, filter, page),
+  );
+
+  const addTask = () => navigation.navigate('TaskEditor', {});
+
+  const emptyView = filter.isDone ? (
+    <EmptyView picture="progress-check" title="No finished tasks yet">
+      <Button label="Show open tasks" variant="secondary" onPress={() => setSegment('Open')} />
+    </EmptyView>
+  ) : (
+    <EmptyView
+      picture={hasTasks ? 'check-all' : 'hammer-wrench'}
+      title={hasTasks ? 'Every task is done' : 'Add your first task'}
+    >
+      <Button label="Add task" onPress={addTask} />
+    </EmptyView>
+  );
+
+  return (
+    <Screen
+      title="Tasks"
+      subtitle={
+        hasTasks
+          ? `${formatNumber(counts.openCount)} open · ${formatNumber(counts.doneCount)} done`
+          : undefined
+      }
+      actions={<RoundButton icon="plus" label="New task" variant="primary" onPress={addTask} />}
+    >
+      {hasTasks && (
+        <ContentColumn>
+          <SegmentedControl
+            label="Status"
+            options={createOptions(SEGMENTS)}
+            value={segment}
+            onChange={setSegment}
+          />
+        </ContentColumn>
+      )}
+      <RecordList
+        query={tasksQuery}
+        filter={filter}
+        appearance="cards"
+        renderRow={(task) => <TaskCard task={task} />}
+        emptyView={emptyView}
+      />
+    </Screen>
+  );
+}
