@@ -10,7 +10,7 @@ import { createBrowserImageProcessor } from './imageProcessor';
 import { PdfView } from './PdfView';
 import { browserPrinter } from './printer';
 
-/** A browser has no haptics, splash screen or display timeout that matters to the preview. */
+/** A browser has no haptics, native theme, splash screen or display timeout that matters to the preview. */
 const doNothing = () => undefined;
 
 export const browserServices: Services = {
@@ -38,6 +38,7 @@ export const browserServices: Services = {
   },
   playHaptic: doNothing,
   keepScreenAwake: () => doNothing,
+  setNativeTheme: doNothing,
   hideSplashScreen: doNothing,
   PdfView,
   DatePicker,

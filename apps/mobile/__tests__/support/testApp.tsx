@@ -43,6 +43,7 @@ function createDeviceMocks({ files }: CoreContext) {
     },
     playHaptic: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
+    setNativeTheme: jest.fn(),
     hideSplashScreen: jest.fn(),
     PdfView: jest.fn((_props: PdfViewProps) => null),
     DatePicker: jest.fn((_props: DatePickerProps) => null),

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { hide } from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { Services } from '../services/types';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { documentPicker } from './documentPicker';
@@ -35,6 +35,8 @@ export const phoneServices: Services = {
   links,
   playHaptic,
   keepScreenAwake,
+  setNativeTheme: (choice) =>
+    Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
   hideSplashScreen: hide,
   PdfView,
   DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,

@@ -89,6 +89,8 @@ export interface Services {
   playHaptic: (kind: 'success' | 'selection') => void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake: () => () => void;
+  /** Themes the views that the system draws, such as pickers and the share sheet. */
+  setNativeTheme: (choice: 'system' | 'light' | 'dark') => void;
   hideSplashScreen: () => void;
   /** Fills its parent. */
   PdfView: ComponentType<PdfViewProps>;

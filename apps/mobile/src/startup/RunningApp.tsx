@@ -4,15 +4,18 @@ import { OperationProvider } from '../data/OperationProvider';
 import { PreferencesProvider, useThemeChoice } from '../data/preferences';
 import { createQueryClient } from '../data/queryClient';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { useServices } from '../services/ServicesContext';
 import { DialogProvider } from '../ui/ConfirmDialog';
 import { ToastProvider } from '../ui/Toast';
 import { ThemeProvider } from './ThemeProvider';
 
 /** The app once its database and settings are open. */
 export function RunningApp() {
+  const { setNativeTheme } = useServices();
   const [themeChoice] = useThemeChoice();
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(() => setNativeTheme(themeChoice), [setNativeTheme, themeChoice]);
   return (
     <ThemeProvider choice={themeChoice}>
       <QueryClientProvider client={queryClient}>

@@ -63,10 +63,10 @@ function ItemEditor({ id, draft, initialValues }: ItemEditorProps) {
         }
       >
         {/* The key remounts the content, so that each new entry starts at the top. */}
-<ScrollContent key={savedCount}>
-<ItemSummary>{id && <CopyToRosterButton />}</ItemSummary>
-<ItemFields focusesName={savedCount > 0} />
-<PhotoField />
+        <ScrollContent key={savedCount}>
+          <ItemSummary>{id && <CopyToRosterButton />}</ItemSummary>
+          <ItemFields focusesName={savedCount > 0} />
+          <PhotoField />
         </ScrollContent>
         <SaveFooter
           isSaving={isSaving}

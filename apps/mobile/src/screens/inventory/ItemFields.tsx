@@ -30,7 +30,13 @@ export function ItemFields({ focusesName }: { focusesName: boolean }) {
   const forSale = useWatch({ control, name: 'forSale' });
   return (
     <>
-      <FormTextField control={control} name="name" label="Name" isRequired autoFocus={focusesName} />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        isRequired
+        autoFocus={focusesName}
+      />
       <QuantityField />
       <FieldRow>
         <FormNumberField
