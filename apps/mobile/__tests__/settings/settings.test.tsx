@@ -11,17 +11,14 @@ async function openSettings({ launchApp }: TestApp) {
   await screen.findByText('Version 1.0.0');
 }
 
-function expectChecked(...names: string[]) {
-  for (const name of names) expect(screen.getByRole('radio', { name })).toBeChecked();
-}
-
 test('defaults to the units, paper size and currency of the device locale', async () => {
   const app = await createTestApp();
   app.services.getLocale = () => ({ languageTag: 'de-DE', regionCode: 'DE', currencyCode: 'EUR' });
 
   await openSettings(app);
 
-  expectChecked('Automatic', 'Grams', 'Metric', 'A4');
+  for (const name of ['Automatic', 'Grams', 'Metric', 'A4'])
+    expect(screen.getByRole('radio', { name })).toBeChecked();
   expect(screen.getByLabelText('Currency: Euro (EUR)')).toBeOnTheScreen();
 });
 
@@ -32,7 +29,8 @@ test('keeps each choice after a restart', async () => {
 
   await openSettings(app);
 
-  expectChecked('Dark', 'Grams', 'Metric', 'A4');
+  for (const name of ['Dark', 'Grams', 'Metric', 'A4'])
+    expect(screen.getByRole('radio', { name })).toBeChecked();
 });
 
 test('relabels prices in the chosen currency without converting them', async () => {

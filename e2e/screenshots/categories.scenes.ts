@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+import { clickButton, fillField, openTab } from '../support/actions';
+import { createScene } from './createScene';
+import type { Scene } from './scenes';
+
+async function openCategories(page: Page) {
+  await openTab(page, 'More');
+  await page.getByRole('button', { name: /^Categories/ }).click();
+}
+
+async function openActions(page: Page) {
+  await openCategories(page);
+  await page.getByRole('button', { name: /^Track/ }).click();
+}
+
+export const scenes: Scene[] = [
+  createScene('empty', 'empty', 'Add category', openCategories),
+  createScene('list', 'sample', 'Couplers', openCategories),
+  createScene('actions', 'sample', 'Rename', openActions),
+  createScene('rename', 'sample', 'Rename category', async (page) => {
+    await openActions(page);
+    await clickButton(page, 'Rename');
+  }),
+  createScene('duplicate-name', 'sample', /You already have/, async (page) => {
+    await openCategories(page);
+    await clickButton(page, 'New category');
+    await fillField(page, 'Category name', 'track');
+    await clickButton(page, 'Save category');
+  }),
+  createScene('delete', 'sample', /will be kept/, async (page) => {
+    await openActions(page);
+    await clickButton(page, 'Delete');
+  }),
+];

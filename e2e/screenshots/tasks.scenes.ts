@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+import { clickButton, openTab } from '../support/actions';
+import { injectFault } from '../support/faults';
+import { createScene } from './createScene';
+import type { Scene } from './scenes';
+
+async function openTasks(page: Page) {
+  await openTab(page, 'More');
+  await page.getByRole('button', { name: /^Tasks/ }).click();
+}
+
+async function openDoneTasks(page: Page) {
+  await openTasks(page);
+  await page.getByRole('tab', { name: 'Done' }).click();
+}
+
+export const scenes: Scene[] = [
+  createScene('empty', 'empty', 'Add your first task', openTasks),
+  createScene('open', 'sample', 'Fix the dead frog', openTasks),
+  createScene('done', 'sample', 'Reopen', openDoneTasks),
+  createScene('none-done', 'sample', 'No finished tasks yet', async (page) => {
+    await openDoneTasks(page);
+    await clickButton(page, 'Reopen Clean the staging tracks');
+  }),
+  createScene('error', 'sample', 'Try again', async (page) => {
+    await openTasks(page);
+    await page.getByText('Fix the dead frog').waitFor();
+    await injectFault(page, 'sqlRead');
+    await page.getByRole('tab', { name: 'Done' }).click();
+  }),
+  createScene('validation', 'empty', 'Enter a title for the task.', async (page) => {
+    await openTasks(page);
+    await clickButton(page, 'Add task');
+    await clickButton(page, 'Save');
+  }),
+  createScene('editor-open', 'sample', 'Progress', async (page) => {
+    await openTasks(page);
+    await page.getByText('Fix the dead frog').click();
+  }),
+  createScene('editor-done', 'sample', 'Progress', async (page) => {
+    await openDoneTasks(page);
+    await page.getByText('Clean the staging tracks').click();
+  }),
+];
