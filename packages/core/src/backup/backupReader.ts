@@ -19,6 +19,8 @@ export interface BackupReader {
     targetPath: string,
     reportProgress: ProgressReporter,
   ): Promise<void>;
+  /** As `extractFile`, but deletes the file afterward. The native MD5 needs a file to read. */
+  verifyFile: BackupReader['extractFile'];
 }
 
 /** A backup that was unpacked and zipped again often gains a top-level directory. */
@@ -30,7 +32,7 @@ function findManifestEntry({ entries }: Archive) {
   return entry;
 }
 
-function createBackupReader(archive: Archive): BackupReader {
+function createBackupReader(files: FileStore, archive: Archive): BackupReader {
   const manifestEntry = findManifestEntry(archive);
   const namePrefix = manifestEntry.name.slice(0, -MANIFEST_NAME.length);
   const entriesByName = new Map(archive.entries.map((entry) => [entry.name, entry]));
@@ -43,6 +45,21 @@ function createBackupReader(archive: Archive): BackupReader {
     return archive.streamEntry(manifestEntry, options, consumeChunk);
   }
 
+  async function extractFile(
+    { path, byteCount, md5 }: BackupFile,
+    targetPath: string,
+    reportProgress: ProgressReporter,
+  ) {
+    const entry = entriesByName.get(namePrefix + path);
+    if (entry?.byteCount !== byteCount)
+      throw new CorruptBackupError(`Archive has no entry ${path} of ${byteCount} bytes`);
+    await archive.extractEntry(entry, targetPath, {
+      maxByteCount: MAX_MEDIA_FILE_BYTES,
+      expectedMd5: md5,
+      reportProgress,
+    });
+  }
+
   return {
     async readManifest(reportProgress) {
       const decoder = createUtf8Decoder();
@@ -53,15 +70,10 @@ function createBackupReader(archive: Archive): BackupReader {
       return parseManifest(splitter.finish());
     },
     verifyManifest: (reportProgress) => streamManifest(reportProgress, () => undefined),
-    async extractFile({ path, byteCount, md5 }, targetPath, reportProgress) {
-      const entry = entriesByName.get(namePrefix + path);
-      if (entry?.byteCount !== byteCount)
-        throw new CorruptBackupError(`Archive has no entry ${path} of ${byteCount} bytes`);
-      await archive.extractEntry(entry, targetPath, {
-        maxByteCount: MAX_MEDIA_FILE_BYTES,
-        expectedMd5: md5,
-        reportProgress,
-      });
+    extractFile,
+    async verifyFile(file, temporaryPath, reportProgress) {
+      await extractFile(file, temporaryPath, reportProgress);
+      await files.deleteFile(temporaryPath);
     },
   };
 }
@@ -83,7 +95,7 @@ export async function readBackup<T>(
   try {
     const archive = await openArchive(files, path);
     try {
-      return await operation(createBackupReader(archive));
+      return await operation(createBackupReader(files, archive));
     } finally {
       await archive.close();
     }

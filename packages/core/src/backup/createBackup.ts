@@ -64,7 +64,7 @@ async function verifyArchive(
     await readBackup(files, archivePath, async (reader) => {
       await reader.verifyManifest(scaleProgress(reportProgress, 0, 0.1));
       await processFiles(backupFiles, scaleProgress(reportProgress, 0.1, 1), (file, report) =>
-        reader.extractFile(file, verificationPath, report),
+        reader.verifyFile(file, verificationPath, report),
       );
     });
   } catch (cause) {

@@ -53,8 +53,11 @@ export async function stageFiles(
   );
 
   const verificationPath = `${directory}/verification`;
-  await processFiles(manifest.files, scaleProgress(reportProgress, 0.2, 1), (file, report) =>
-    reader.extractFile(file, stagedFiles.get(file.path)?.stagingPath ?? verificationPath, report),
-  );
+  await processFiles(manifest.files, scaleProgress(reportProgress, 0.2, 1), (file, report) => {
+    const stagedFile = stagedFiles.get(file.path);
+    return stagedFile
+      ? reader.extractFile(file, stagedFile.stagingPath, report)
+      : reader.verifyFile(file, verificationPath, report);
+  });
   return [...stagedFiles.values()];
 }
