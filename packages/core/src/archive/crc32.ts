@@ -1,5 +1,5 @@
 // The CRC of the photos is most of a backup's time, and Hermes interprets it. Taking four bytes a
-// step makes this about three times as fast as the CRC of jszip or of the crc-32 package.
+// step makes this over twice as fast as the CRC of jszip or of the crc-32 package.
 
 const POLYNOMIAL = 0xedb88320;
 
@@ -34,8 +34,8 @@ export function updateCrc32(previousCrc32: number, bytes: Uint8Array): number {
 
   let state = ~previousCrc32;
   for (let index = 0; index < wordCount; index++) {
-    state ^= words[index] ?? 0;
-    state = (after32Bits[state & 0xffff] ?? 0) ^ (after16Bits[state >>> 16] ?? 0);
+    state ^= words[index] as number;
+    state = (after32Bits[state & 0xffff] as number) ^ (after16Bits[state >>> 16] as number);
   }
   for (const byte of bytes.subarray(wordCount * 4))
     state = (state >>> 8) ^ (after8Bits[(state ^ byte) & 0xff] ?? 0);
