@@ -4,8 +4,13 @@ import { eraseAllData } from '../../src/backup/eraseData';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { listStoredBackups } from '../../src/backup/storedBackups';
 import type { CoreContext } from '../../src/context';
+import { commitImport } from '../../src/import/commit';
+import { openImportSource } from '../../src/import/importSource';
+import { guessMapping, loadMappingDefaults } from '../../src/import/mapping';
+import { createReview } from '../../src/import/review';
 import { prepareFaultScenario, type FaultScenario } from '../support/faultInjection';
 import { insertFullCollection, TEST_PREFERENCES } from '../support/fullCollection';
+import { createJpegBytes, createPickedFile, createZipBytes } from '../support/imports';
 import { insertItem } from '../support/records';
 import { readStoredData } from '../support/storedData';
 import { createBackupBytes } from './support';
@@ -28,6 +33,22 @@ async function setUpRestore(context: CoreContext): Promise<void> {
   await insertItem(context, { name: 'Added after the backup' });
 }
 
+async function importItemsWithPhotos(context: CoreContext): Promise<void> {
+  const archiveBytes = await createZipBytes({
+    'items.csv': 'Name,Category,Photo\nDepot,Structures,depot.jpg\nTower,Structures,tower.jpg',
+    'images/depot.jpg': await createJpegBytes(41),
+    'images/tower.jpg': await createJpegBytes(42),
+  });
+  const source = await openImportSource(context, createPickedFile(archiveBytes));
+  try {
+    const defaults = await loadMappingDefaults(context.database, TEST_PREFERENCES);
+    const mapping = guessMapping(source.table, 'inventory', defaults);
+    await commitImport(context, await createReview(context, source, mapping));
+  } finally {
+    await Promise.allSettled([source.close()]);
+  }
+}
+
 const SCENARIOS: Record<string, FaultScenario<unknown>> = {
   backup: {
     setUp: insertFullCollection,
@@ -37,6 +58,11 @@ const SCENARIOS: Record<string, FaultScenario<unknown>> = {
   restore: {
     setUp: setUpRestore,
     runOperation: (context) => restoreBackup(context, 'picked', TEST_PREFERENCES),
+    readState: readStoredData,
+  },
+  import: {
+    setUp: insertFullCollection,
+    runOperation: importItemsWithPhotos,
     readState: readStoredData,
   },
   erase: {

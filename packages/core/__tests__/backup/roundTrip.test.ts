@@ -1,3 +1,4 @@
+import { loadSampleData } from '@yardbook/dev/data/sample/loadSampleData';
 import fc from 'fast-check';
 import { createBackup } from '../../src/backup/createBackup';
 import { eraseAllData } from '../../src/backup/eraseData';
@@ -5,6 +6,7 @@ import { restoreBackup } from '../../src/backup/restoreBackup';
 import type { CoreContext } from '../../src/context';
 import { insertRecords } from '../../src/database/writeRecords';
 import { TEST_PREFERENCES } from '../support/fullCollection';
+import { importFile } from '../support/imports';
 import { readStoredData } from '../support/storedData';
 import { createTestContext } from '../support/testContext';
 import { collectionArbitrary, insertCollection } from './collectionArbitrary';
@@ -38,6 +40,31 @@ test('restores a table that spans several pages and chunks', async () => {
     name: `貨車 🚃 ${index}`,
   }));
   await insertRecords(context.database, 'Category', categories);
+  const expectedData = await readStoredData(context);
+
+  await runRoundTrip(context);
+
+  expect(await readStoredData(context)).toEqual(expectedData);
+});
+
+test('restores the sample railroad', async () => {
+  const context = await createTestContext();
+  await loadSampleData(context);
+  const expectedData = await readStoredData(context);
+
+  await runRoundTrip(context);
+
+  expect(await readStoredData(context)).toEqual(expectedData);
+});
+
+test.each([
+  ['inventory', 'Name,Category,Quantity,Bought at\n Depot ,Structures,2, Swap meet '],
+  ['locomotives', 'Road number,Model,DCC address,F5\n2085,GP38-2,3,Dynamic brake'],
+  ['cars', 'Reporting mark,Number,Loads\nATSF,0042,Grain; Paper'],
+  ['locations', 'Location,Track,Turnouts\nEaston Yard,Track 1,2'],
+] as const)('restores imported %s', async (target, csvText) => {
+  const context = await createTestContext();
+  await importFile(context, csvText, { target });
   const expectedData = await readStoredData(context);
 
   await runRoundTrip(context);
