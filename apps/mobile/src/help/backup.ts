@@ -2,6 +2,70 @@ import type { BackupRoutes } from '../screens/backup/routes';
 import type { HelpPages } from './types';
 
 export const BACKUP_HELP: HelpPages<BackupRoutes> = {
-  Backup: { title: 'Backup', summary: '', sections: [] },
-  EraseData: { title: 'EraseData', summary: '', sections: [] },
+  Backup: {
+    title: 'Backup & Restore',
+    summary: 'Save all your records, photos and PDFs in one file, and bring them back.',
+    sections: [
+      {
+        heading: 'On this device',
+        text: 'Saves a backup inside Yardbook. It protects you from a mistake, but it goes if you remove the app or lose the phone.',
+      },
+      {
+        heading: 'Choose location',
+        text: 'Saves a backup on this device, then lets you copy it to a folder or send it with another app. Yardbook can’t tell whether a shared file arrived, so look for it at the other end.',
+      },
+      {
+        heading: 'Your saved backups',
+        text: 'Tap one to restore it, share it, save it to a folder or delete it. Yardbook never deletes a backup by itself.',
+      },
+      {
+        heading: 'Moving to a new phone',
+        text: 'On the old phone, use Choose location. On the new one, tap “Restore from a file” and pick the file whose name ends in .mrrbak.',
+      },
+      {
+        heading: 'Safety copies',
+        text: 'Before a restore or an erase, Yardbook backs up what you have. To undo either one, restore its safety copy.',
+      },
+      {
+        heading: 'The reminder',
+        text: 'More reminds you if you have records but no backup yet, or if you have made changes and your last backup is 30 days old.',
+      },
+    ],
+  },
+  RestoreBackup: {
+    title: 'Restoring a backup',
+    summary: 'Compare a backup with what you have now, before it replaces everything.',
+    sections: [
+      {
+        heading: 'What is replaced',
+        text: 'Every record, photo and PDF, and your units, currency and paper size. A restore doesn’t merge: anything you added after the backup was made is removed.',
+      },
+      {
+        heading: 'If something goes wrong',
+        text: 'Yardbook checks the whole backup first. If it is damaged, the phone is too full, or you tap Cancel, your records stay as they are.',
+      },
+      {
+        heading: 'To undo a restore',
+        text: 'Open Backup & Restore, tap the newest safety copy marked “Before a restore”, and restore it.',
+      },
+    ],
+  },
+  EraseData: {
+    title: 'Erasing all data',
+    summary: 'Start over with an empty Yardbook.',
+    sections: [
+      {
+        heading: 'What is erased',
+        text: 'Every record, photo and PDF. Your backups and your settings stay. Type ERASE to show that you mean it.',
+      },
+      {
+        heading: 'To undo it',
+        text: 'Yardbook saves a safety copy first, so the phone needs room for one. Open Backup & Restore, tap the copy marked “Before erasing”, and restore it.',
+      },
+      {
+        heading: 'Giving the phone away',
+        text: 'Backups and safety copies still hold your records. Delete them in Backup & Restore, or remove the app.',
+      },
+    ],
+  },
 };

@@ -54,3 +54,9 @@ export async function deleteAllRecords(transaction: Database): Promise<void> {
   for (const tableName of [...TABLE_NAMES].reverse())
     await transaction.deleteFrom(tableName).execute();
 }
+
+/** The number of rows written since the connection opened, including writes that rolled back. */
+export async function readChangeCount(database: Database): Promise<number> {
+  const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(database);
+  return rows[0]?.count ?? 0;
+}

@@ -1,12 +1,16 @@
 import type { ScreenMap } from '../../navigation/screenMap';
-import { PendingScreen } from '../PendingScreen';
+import { BackupScreen } from './BackupScreen';
+import { EraseDataScreen } from './EraseDataScreen';
+import { RestoreBackupScreen, type RestoreParams } from './RestoreBackupScreen';
 
 export type BackupRoutes = {
   Backup: undefined;
+  RestoreBackup: RestoreParams;
   EraseData: undefined;
 };
 
 export const BACKUP_SCREENS: ScreenMap<BackupRoutes> = {
-  Backup: PendingScreen,
-  EraseData: PendingScreen,
+  Backup: BackupScreen,
+  RestoreBackup: RestoreBackupScreen,
+  EraseData: EraseDataScreen,
 };

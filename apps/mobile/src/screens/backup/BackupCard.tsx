@@ -1,0 +1,84 @@
+import { isBackupDue } from '@yardbook/core/backup/reminder';
+import { useFormatter } from '../../data/preferences';
+import { useServices } from '../../services/ServicesContext';
+import { ActionSheet } from '../../ui/ActionSheet';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { FeatureCard } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Column, Fill, Row } from '../../ui/Stack';
+import { useSheet } from '../../ui/useSheet';
+import type { Destinations } from './useDestinations';
+import { useLastBackup, useLastBackupStatus } from './useLastBackup';
+
+interface BackupCardProps {
+  destinations: Destinations;
+  /** Makes a backup on the device, then passes its path to `copyBackup`. */
+  onBackUp: (copyBackup?: (path: string) => void) => void;
+}
+
+export function BackupCard({ destinations, onBackUp }: BackupCardProps) {
+  const { formatTimestamp } = useFormatter();
+  const [lastBackup] = useLastBackup();
+  const status = useLastBackupStatus();
+  const { openSheet, sheetProps } = useSheet();
+  const { getNow } = useServices();
+  const isDue = isBackupDue(lastBackup, getNow());
+  return (
+    <>
+      <FeatureCard>
+        <Row gap="md">
+          <Icon
+            name={isDue ? 'shield-alert-outline' : 'shield-check-outline'}
+            size={36}
+            color={isDue ? 'cautionText' : 'positiveText'}
+          />
+          <Fill>
+            <AppText variant="heading">{status}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {lastBackup === null
+                ? 'One file holds every record, photo and PDF.'
+                : formatTimestamp(lastBackup.createdAt)}
+            </AppText>
+          </Fill>
+        </Row>
+        <Column gap="sm">
+          <AppText variant="overline" color="textSecondary">
+            Back up now
+          </AppText>
+          <Button
+            label="On this device"
+            accessibilityLabel="Back up on this device"
+            icon="cellphone-arrow-down"
+            onPress={() => onBackUp()}
+          />
+          <Button
+            label="Choose location"
+            icon="folder-outline"
+            variant="secondary"
+            isBusy={destinations.isSavingToDirectory}
+            onPress={openSheet}
+          />
+        </Column>
+      </FeatureCard>
+      <ActionSheet
+        {...sheetProps}
+        title="Choose location"
+        actions={[
+          {
+            label: 'Save to a folder',
+            detail: 'On this phone, a memory card or a drive',
+            icon: 'folder-outline',
+            onPress: () => onBackUp(destinations.saveToDirectory),
+          },
+          {
+            label: 'Share',
+            detail: 'Send it with another app',
+            icon: 'share-variant-outline',
+            onPress: () => onBackUp(destinations.shareBackup),
+          },
+        ]}
+      />
+    </>
+  );
+}

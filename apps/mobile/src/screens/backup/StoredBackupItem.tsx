@@ -1,0 +1,78 @@
+import type { BackupKind, StoredBackup } from '@yardbook/core/backup/storedBackups';
+import { joinParts } from '@yardbook/core/text/joinParts';
+import { useCoreMutation } from '../../data/mutations';
+import { useFormatter } from '../../data/preferences';
+import { ActionSheet } from '../../ui/ActionSheet';
+import { useShowDialog } from '../../ui/ConfirmDialog';
+import { Icon } from '../../ui/Icon';
+import { ListItem } from '../../ui/ListItem';
+import { useShowToast } from '../../ui/Toast';
+import { useSheet } from '../../ui/useSheet';
+import type { Destinations } from './useDestinations';
+
+const KIND_LABELS: Record<BackupKind, string | null> = {
+  manual: null,
+  'before-restore': 'Before a restore',
+  'before-erase': 'Before erasing',
+};
+
+interface StoredBackupItemProps {
+  backup: StoredBackup;
+  destinations: Destinations;
+  onRestore: (path: string) => void;
+}
+
+export function StoredBackupItem({ backup, destinations, onRestore }: StoredBackupItemProps) {
+  const { path, kind, createdAt, byteCount } = backup;
+  const { formatTimestamp, formatFileSize } = useFormatter();
+  const showDialog = useShowDialog();
+  const showToast = useShowToast();
+  const { openSheet, sheetProps } = useSheet();
+  const title = formatTimestamp(createdAt);
+
+  const deleteMutation = useCoreMutation('Not deleted', async ({ files }) => {
+    await files.deleteFile(path);
+    showToast('Backup deleted');
+  });
+  const confirmDelete = () =>
+    showDialog({
+      title: `Delete the ${kind === 'manual' ? 'backup' : 'safety copy'} from ${title}?`,
+      message: 'This can’t be undone. Your records, and any copies saved elsewhere, stay.',
+      confirm: { label: 'Delete', isDestructive: true, onPress: () => deleteMutation.mutate() },
+    });
+
+  return (
+    <>
+      <ListItem
+        icon={kind === 'manual' ? 'archive-outline' : 'lifebuoy'}
+        title={title}
+        detail={joinParts([KIND_LABELS[kind], formatFileSize(byteCount)])}
+        trailing={<Icon name="dots-horizontal" color="textSecondary" />}
+        onPress={openSheet}
+      />
+      <ActionSheet
+        {...sheetProps}
+        title={title}
+        actions={[
+          { label: 'Restore', icon: 'backup-restore', onPress: () => onRestore(path) },
+          {
+            label: 'Share',
+            icon: 'share-variant-outline',
+            onPress: () => destinations.shareBackup(path),
+          },
+          {
+            label: 'Save to a folder',
+            icon: 'folder-outline',
+            onPress: () => destinations.saveToDirectory(path),
+          },
+          {
+            label: 'Delete',
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: confirmDelete,
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { z } from 'zod';
+import { timestampSchema } from '../validation/fields';
+
+const REMINDER_AGE_DAYS = 30;
+
+export const lastBackupSchema = z.object({
+  createdAt: timestampSchema,
+  /** True once any record has been written since that backup. */
+  hasChanges: z.boolean(),
+});
+
+export type LastBackup = z.infer<typeof lastBackupSchema>;
+
+/** Returns 0 for a backup dated after `now`, which a wrong clock can produce. */
+export function calculateBackupAgeDays(createdAt: string, now: Date): number {
+  return Math.max(0, differenceInCalendarDays(now, new Date(createdAt)));
+}
+
+/** For a collection that is not empty. One that has no backup at all is always due. */
+export function isBackupDue(lastBackup: LastBackup | null, now: Date): boolean {
+  if (lastBackup === null) return true;
+  const { createdAt, hasChanges } = lastBackup;
+  return hasChanges && calculateBackupAgeDays(createdAt, now) >= REMINDER_AGE_DAYS;
+}
