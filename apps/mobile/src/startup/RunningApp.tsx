@@ -4,6 +4,7 @@ import { OperationProvider } from '../data/OperationProvider';
 import { PreferencesProvider, useThemeChoice } from '../data/preferences';
 import { createQueryClient } from '../data/queryClient';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { ChangeTracker } from '../screens/backup/ChangeTracker';
 import { useServices } from '../services/ServicesContext';
 import { DialogProvider } from '../ui/ConfirmDialog';
 import { ToastProvider } from '../ui/Toast';
@@ -19,6 +20,7 @@ export function RunningApp() {
   return (
     <ThemeProvider choice={themeChoice}>
       <QueryClientProvider client={queryClient}>
+        <ChangeTracker />
         <PreferencesProvider>
           <DialogProvider>
             <ToastProvider>

@@ -4,11 +4,14 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
 import { RoundButton } from '../../ui/RoundButton';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { BackupReminder } from '../backup/BackupReminder';
+import { useLastBackupStatus } from '../backup/useLastBackup';
 import { useMoreCounts } from './useMoreCounts';
 
 export function MoreScreen() {
   const navigation = useNavigation();
   const counts = useMoreCounts();
+  const backupStatus = useLastBackupStatus();
   return (
     <Screen
       title="More"
@@ -23,6 +26,7 @@ export function MoreScreen() {
       }
     >
       <ScrollContent>
+        <BackupReminder />
         <ListGroup title="Workbench">
           <ListItem
             icon="checkbox-marked-circle-outline"
@@ -56,6 +60,7 @@ export function MoreScreen() {
           <ListItem
             icon="backup-restore"
             title="Backup & Restore"
+            detail={backupStatus}
             onPress={() => navigation.navigate('Backup')}
           />
           <ListItem

@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { fillField, openTab, pressButton, pressText } from '../support/actions';
+import { createTestApp } from '../support/testApp';
+import {
+  backUpOnDevice,
+  createAppWithCollection,
+  openBackupScreen,
+  pressBackupAction,
+} from './support';
+
+type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+
+async function createBackedUpApp() {
+  const app = await createAppWithCollection();
+  await app.launchApp();
+  await openBackupScreen();
+  await backUpOnDevice();
+  return app;
+}
+
+async function openMoreAfterDays({ context, services, launchApp }: TestApp, dayCount: number) {
+  services.getNow = () => addDays(context.getNow(), dayCount);
+  await launchApp();
+  await openTab('More');
+  await screen.findByText('1 open');
+}
+
+test('reminds of a collection that has no backup', async () => {
+  await openMoreAfterDays(await createAppWithCollection(), 0);
+
+  expect(await screen.findByText('You haven’t backed up yet.')).toBeOnTheScreen();
+});
+
+test('reminds once a record has changed and the backup is 30 days old', async () => {
+  const app = await createBackedUpApp();
+  await app.launchApp();
+  await pressText('BN 2085');
+  await fillField('Model', 'GP40');
+  await pressButton('Save');
+  await screen.findByText(/GP40/);
+
+  await openMoreAfterDays(app, 30);
+
+  expect(await screen.findByText('Last backup was 30 days ago.')).toBeOnTheScreen();
+});
+
+test('shows only the age of an old backup when no record has changed', async () => {
+  const app = await createBackedUpApp();
+  await pressBackupAction('Share');
+
+  await openMoreAfterDays(app, 45);
+
+  expect(screen.getByText('Backed up 45 days ago')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Last backup was/)).toBeNull();
+});
