@@ -1,16 +1,25 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { spacing } from '../theme';
 import { useContentPadding } from './ContentColumn';
 
 /** Keeps the focused field, and the suggestions or error below it, above the sticky footer. */
 const FOCUSED_FIELD_CLEARANCE = 140;
 
+interface ScrollContentProps {
+  children: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** The scrolling body of a form or a short page. Long lists use RecordList. */
-export function ScrollContent({ children }: { children: ReactNode }) {
+export function ScrollContent({ children, ref }: ScrollContentProps) {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, useContentPadding()]}
