@@ -149,3 +149,15 @@ export async function getJobInput(database: Database, id: string): Promise<JobIn
     steps: steps.map((step) => ({ id: step.id, text: step.text })),
   };
 }
+
+export type JobOrderRow = Awaited<ReturnType<typeof listJobOrder>>[number];
+
+/** Every job in the user's manual order, with only the columns that reordering shows. */
+export function listJobOrder(database: Database) {
+  return database
+    .selectFrom('Job')
+    .select(['id', 'name', 'status'])
+    .orderBy('sortOrder')
+    .orderBy('id')
+    .execute();
+}

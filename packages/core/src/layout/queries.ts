@@ -110,3 +110,12 @@ export function listJobNamesByLocation(database: Database, locationId: string) {
 export function listJobNamesByTrack(database: Database, trackId: string) {
   return listReferencingJobNames(database, 'TrackId', trackId);
 }
+
+export function listLocationNames(database: Database) {
+  return database
+    .selectFrom('Location')
+    .select(['id', 'name'])
+    .orderBy('sortKey')
+    .orderBy('id')
+    .execute();
+}
