@@ -1,0 +1,79 @@
+import type { JobInput } from '@yardbook/core/jobs/schema';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import type { SheetAction } from '../../ui/ActionSheet';
+import { AppText } from '../../ui/AppText';
+import { AppTextInput } from '../../ui/AppTextInput';
+import { FieldFrame, useFieldBoxStyles } from '../../ui/FieldFrame';
+import { Icon } from '../../ui/Icon';
+import { RoundButton } from '../../ui/RoundButton';
+import { createAccessibilityActionProps } from './moveActions';
+
+interface StepRowProps {
+  index: number;
+  actions: SheetAction[];
+  autoFocus: boolean;
+  onOpenMenu: () => void;
+}
+
+export function StepRow({ index, actions, autoFocus, onOpenMenu }: StepRowProps) {
+  const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
+  const { field, fieldState } = useController<JobInput, `steps.${number}.text`>({
+    name: `steps.${index}.text`,
+  });
+  const label = `Step ${index + 1}`;
+  return (
+    <FieldFrame label={label} hidesLabel error={fieldState.error?.message}>
+      <View style={[boxStyles.box, styles.box, fieldState.invalid && boxStyles.invalid]}>
+        <Sortable.Handle>
+          <View
+            accessible
+            role="img"
+            aria-label={`Reorder step ${index + 1}`}
+            {...createAccessibilityActionProps(actions)}
+            style={styles.handle}
+          >
+            <Icon name="drag-vertical" color="textSecondary" />
+            <AppText variant="label" color="textSecondary" isTabular>
+              {index + 1}
+            </AppText>
+          </View>
+        </Sortable.Handle>
+        <AppTextInput
+          ref={field.ref}
+          aria-label={label}
+          placeholder="What the crew does"
+          value={field.value}
+          onChangeText={field.onChange}
+          autoFocus={autoFocus}
+          multiline
+          scrollEnabled={false}
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          style={styles.input}
+        />
+        <RoundButton
+          icon="dots-vertical"
+          label={`Options for step ${index + 1}`}
+          variant="plain"
+          onPress={onOpenMenu}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  box: { borderRadius: radii.card, backgroundColor: colors.background },
+  handle: {
+    minWidth: 52,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+  input: { paddingVertical: spacing.md, paddingHorizontal: 0, textAlignVertical: 'center' },
+}));

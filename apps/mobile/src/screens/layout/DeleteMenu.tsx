@@ -1,0 +1,7 @@
+import { useConfirmedDelete } from '../../forms/useConfirmedDelete';
+import { OverflowMenu } from '../../ui/OverflowMenu';
+
+/** An overflow menu whose only action is Delete. */
+export function DeleteMenu(options: Parameters<typeof useConfirmedDelete>[0]) {
+  return <OverflowMenu title={options.recordName} actions={[useConfirmedDelete(options)]} />;
+}

@@ -1,0 +1,99 @@
+import { getRecord } from '@yardbook/core/database/readRecords';
+import type { Database } from '@yardbook/core/database/tables';
+import { deleteFixture, saveFixture } from '@yardbook/core/layout/commands';
+import { FIXTURE_KINDS, fixtureInputSchema, type FixtureInput } from '@yardbook/core/layout/schema';
+import { useWatch } from 'react-hook-form';
+import { Screen } from '../../components/Screen';
+import { EditorLoader } from '../../forms/EditorLoader';
+import { FormChoiceField } from '../../forms/FormChoiceField';
+import { FormTextField } from '../../forms/FormTextField';
+import { SaveFooter } from '../../forms/SaveFooter';
+import { useRecordEditor } from '../../forms/useRecordEditor';
+import type { RouteProps } from '../../navigation/screenMap';
+import { createOptions } from '../../ui/options';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { useShowToast } from '../../ui/Toast';
+import { DeleteMenu } from './DeleteMenu';
+import type { LayoutRoutes } from './routes';
+
+type Params = LayoutRoutes['FixtureEditor'];
+type FixtureEditorData = Awaited<ReturnType<typeof getFixtureEditorData>>;
+
+const KIND_OPTIONS = createOptions(FIXTURE_KINDS);
+const KIND_HINTS = {
+  Structure: 'A building or bridge, such as a depot or a coal tipple.',
+  Device: 'Anything wired, such as a signal or a switch machine.',
+};
+
+async function getFixtureEditorData(database: Database, { locationId, kind, id }: Params) {
+  const initialValues: FixtureInput = id
+    ? await getRecord(database, 'Fixture', id)
+    : { kind, name: '', notes: null };
+  return { initialValues, locationName: (await getRecord(database, 'Location', locationId)).name };
+}
+
+function FixtureEditor({ params, data }: { params: Params; data: FixtureEditorData }) {
+  const { locationId, id } = params;
+  const showToast = useShowToast();
+  const { form, isSaving, submitForm, leaveEditor, resetEditor } = useRecordEditor({
+    schema: fixtureInputSchema,
+    initialValues: data.initialValues,
+    saveValues: (context, values) => saveFixture(context, values, { locationId, id }),
+  });
+  const { control } = form;
+  const kind = useWatch({ control, name: 'kind' });
+
+  function closeAfterSave({ name }: FixtureInput) {
+    showToast(`${name} saved`);
+    leaveEditor();
+  }
+
+  function startNextEntry({ name }: FixtureInput) {
+    showToast(`${name} saved`);
+    resetEditor({ kind, name: '', notes: null });
+  }
+
+  return (
+    <Screen
+      title={kind}
+      subtitle={data.locationName}
+      actions={
+        id && (
+          <DeleteMenu
+            recordName={data.initialValues.name}
+            deleteRecord={(context) => deleteFixture(context, id)}
+            onDeleted={() => leaveEditor()}
+          />
+        )
+      }
+    >
+      <ScrollContent>
+        <FormChoiceField
+          control={control}
+          name="kind"
+          label="Kind"
+          hint={KIND_HINTS[kind]}
+          options={KIND_OPTIONS}
+        />
+        <FormTextField control={control} name="name" label={`${kind} name`} isRequired />
+        <FormTextField control={control} name="notes" label="Notes" multiline />
+      </ScrollContent>
+      <SaveFooter
+        isSaving={isSaving}
+        onSave={() => submitForm(closeAfterSave)}
+        onSaveAndAddAnother={id ? undefined : () => submitForm(startNextEntry)}
+      />
+    </Screen>
+  );
+}
+
+export function FixtureEditorScreen({ route: { params } }: RouteProps<Params>) {
+  return (
+    <EditorLoader
+      title={params.kind}
+      readValues={(database) => getFixtureEditorData(database, params)}
+    >
+      {(data) => <FixtureEditor params={params} data={data} />}
+    </EditorLoader>
+  );
+}
