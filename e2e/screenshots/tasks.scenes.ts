@@ -22,6 +22,17 @@ export const scenes: Scene[] = [
     await openDoneTasks(page);
     await clickButton(page, 'Reopen Clean the staging tracks');
   }),
+  createScene('only-service-due', 'sample', 'Every task is done', async (page) => {
+    await openTasks(page);
+    for (let openCount = 5; openCount > 0; openCount--) {
+      await page.getByText(`${openCount} open ·`).waitFor();
+      await page
+        .getByRole('button', { name: /^Finish / })
+        .filter({ visible: true })
+        .first()
+        .click();
+    }
+  }),
   createScene('error', 'sample', 'Try again', async (page) => {
     await openTasks(page);
     await page.getByText('Fix the dead frog').waitFor();

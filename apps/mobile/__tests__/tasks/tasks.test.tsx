@@ -10,7 +10,7 @@ import {
   pressMenuAction,
   pressText,
 } from '../support/actions';
-import { createTestApp } from '../support/testApp';
+import { createTestApp, insertLocomotive, insertRecord } from '../support/testApp';
 
 const STARTED_TASK = {
   status: 'InProgress',
@@ -88,6 +88,24 @@ test('keeps a status change made in the editor when the form is saved', async ()
 
   await screen.findByText('Ballast the yard saved');
   expect(await selectTasks(context.database).execute()).toMatchObject([{ status: 'InProgress' }]);
+});
+
+test.each([0, 1])('shows due service work with %i open tasks', async (taskCount) => {
+  const { context, launchApp } = await createTestApp();
+  if (taskCount > 0) await insertTask(context);
+  await insertRecord(context, 'ServiceEntry', {
+    ownerType: 'loco',
+    ownerId: await insertLocomotive(context),
+    date: '2026-01-01',
+    text: 'Oil bearings',
+    nextDueDate: '2026-06-01',
+  });
+  await launchApp();
+  await openTab('More');
+
+  await pressText('Tasks');
+
+  expect(await screen.findByText(/Oil bearings/)).toBeOnTheScreen();
 });
 
 test('clears the times after asking', async () => {

@@ -40,21 +40,22 @@ export function InventoryScreen() {
   const sortedFilter = { ...filter, sort };
   const itemsQuery = useItemsQuery(sortedFilter);
   const { data: totals } = useInventoryTotalsQuery();
-  const { data: matchTotals = totals } = useInventoryTotalsQuery(filter);
-  const hasItems = totals !== undefined && matchTotals !== undefined && totals.itemCount > 0;
+  const { data: filterTotals } = useInventoryTotalsQuery(filter);
+  const matchTotals = isFiltered ? filterTotals : undefined;
+  const hasItems = totals !== undefined && totals.itemCount > 0;
 
   const addItem = () => navigation.navigate('ItemEditor', {});
 
   function getSubtitle() {
     if (!hasItems) return undefined;
     const allItems = formatCount(totals.itemCount, 'item');
-    return isFiltered ? `${formatNumber(matchTotals.itemCount)} of ${allItems}` : allItems;
+    return matchTotals ? `${formatNumber(matchTotals.itemCount)} of ${allItems}` : allItems;
   }
 
   const totalCards = hasItems && (
     <InventoryTotals
-      totalValue={matchTotals.totalValue}
-      isFiltered={isFiltered}
+      totalValue={(matchTotals ?? totals).totalValue}
+      isFiltered={matchTotals !== undefined}
       reorderCount={totals.reorderCount}
       onShowReorderItems={() => setFilter({ needsReorder: true })}
     />

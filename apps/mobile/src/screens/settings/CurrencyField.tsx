@@ -23,7 +23,7 @@ export function CurrencyField({ value, onChange }: CurrencyFieldProps) {
     <View>
       <SelectField
         label="Currency"
-        hint="Changes the symbol on your prices. It doesn’t convert them."
+        hint="Changes the symbol, never the amounts."
         placeholder="Choose a currency"
         valueLabel={formatCurrencyName(value)}
         onPress={openSheet}

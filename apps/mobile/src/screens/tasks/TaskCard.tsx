@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { toCalendarDate } from '@yardbook/core/calendarDate';
 import type { TaskListRow } from '@yardbook/core/tasks/queries';
 import { calculateTaskDuration, isTaskOverdue } from '@yardbook/core/tasks/rules';
 import type { Task } from '@yardbook/core/tasks/schema';
 import type { Formatter } from '@yardbook/core/text/formatter';
 import { joinParts } from '@yardbook/core/text/joinParts';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../data/preferences';
-import { useServices } from '../../services/ServicesContext';
-import { spacing, type Tone } from '../../theme';
+import { sizes, spacing, type Tone } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
@@ -22,27 +21,27 @@ const PRIORITY_TONES: Record<Task['priority'], Tone> = {
   Low: 'neutral',
 };
 
-function formatTimes(task: TaskListRow, { formatDuration, formatTimestamp }: Formatter): string {
-  if (task.finishedAt === null)
-    return task.startedAt === null ? '' : `Started ${formatTimestamp(task.startedAt)}`;
-  const duration = calculateTaskDuration(task);
-  return joinParts([
-    `Finished ${formatTimestamp(task.finishedAt)}`,
-    duration !== null && `Took ${formatDuration(duration)}`,
-  ]);
+/** Returns the category and due date on one line, and the latest timestamp on another. */
+function formatDetails(task: TaskListRow, today: string, formatter: Formatter): string {
+  const { categoryName, dueDate, startedAt, finishedAt } = task;
+  const dueText =
+    dueDate && `Due ${dueDate === today ? 'today' : formatter.formatCalendarDate(dueDate)}`;
+  const startText = startedAt && `Started ${formatter.formatTimestamp(startedAt)}`;
+  const finishText = finishedAt && `Finished ${formatter.formatTimestamp(finishedAt)}`;
+  return joinParts([joinParts([categoryName, dueText]), finishText ?? startText], '\n');
 }
 
-export function TaskCard({ task }: { task: TaskListRow }) {
+export const TaskCard = memo(function TaskCard({
+  task,
+  today,
+}: {
+  task: TaskListRow;
+  today: string;
+}) {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const today = toCalendarDate(useServices().getNow());
-  const dueText =
-    task.dueDate &&
-    `Due ${task.dueDate === today ? 'today' : formatter.formatCalendarDate(task.dueDate)}`;
-  const details = joinParts(
-    [joinParts([task.categoryName, dueText]), formatTimes(task, formatter)],
-    '\n',
-  );
+  const details = formatDetails(task, today, formatter);
+  const duration = calculateTaskDuration(task);
   return (
     <Card style={styles.card}>
       <Touchable
@@ -64,16 +63,19 @@ export function TaskCard({ task }: { task: TaskListRow }) {
           <StatusBadge label={task.priority} tone={PRIORITY_TONES[task.priority]} />
           {isTaskOverdue(task, today) && <StatusBadge label="Overdue" tone="critical" />}
           {task.status === 'InProgress' && <StatusBadge label="In progress" tone="positive" />}
+          {duration !== null && (
+            <StatusBadge label={`Took ${formatter.formatDuration(duration)}`} tone="positive" />
+          )}
         </Row>
         <TaskStatusButtons task={task} />
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  summary: { minHeight: 44, gap: 2, paddingHorizontal: 14, paddingTop: spacing.md },
+  summary: { minHeight: sizes.touchTarget, gap: 2, paddingHorizontal: 14, paddingTop: spacing.md },
   footer: { justifyContent: 'flex-end', paddingHorizontal: 14, paddingVertical: spacing.xs },
   badges: { flexGrow: 1, flexShrink: 1, rowGap: spacing.xs, paddingVertical: spacing.xs },
 });

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { getTaskCounts, listTasks } from '@yardbook/core/tasks/queries';
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { DueServiceList } from '../../components/DueServiceList';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
 import { useDatabaseQuery, usePagedQuery } from '../../data/queries';
+import { useToday } from '../../data/useToday';
 import { Button } from '../../ui/Button';
 import { ContentColumn } from '../../ui/ContentColumn';
 import { EmptyView } from '../../ui/EmptyView';
@@ -18,6 +21,7 @@ const SEGMENTS = ['Open', 'Done'] as const;
 export function TasksScreen() {
   const navigation = useNavigation();
   const { formatNumber } = useFormatter();
+  const today = useToday();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Open');
   const { data: counts } = useDatabaseQuery(['taskCounts'], getTaskCounts);
   const hasTasks = counts !== undefined && counts.openCount + counts.doneCount > 0;
@@ -28,16 +32,22 @@ export function TasksScreen() {
 
   const addTask = () => navigation.navigate('TaskEditor', {});
 
-  const emptyView = filter.isDone ? (
+  const noOpenTasksView = (
+    <ScrollView contentContainerStyle={styles.emptyContent}>
+      <ContentColumn>
+        <DueServiceList />
+      </ContentColumn>
+      <EmptyView
+        picture={hasTasks ? 'check-all' : 'hammer-wrench'}
+        title={hasTasks ? 'Every task is done' : 'Add your first task'}
+      >
+        <Button label="Add task" onPress={addTask} />
+      </EmptyView>
+    </ScrollView>
+  );
+  const noDoneTasksView = (
     <EmptyView picture="progress-check" title="No finished tasks yet">
       <Button label="Show open tasks" variant="secondary" onPress={() => setSegment('Open')} />
-    </EmptyView>
-  ) : (
-    <EmptyView
-      picture={hasTasks ? 'check-all' : 'hammer-wrench'}
-      title={hasTasks ? 'Every task is done' : 'Add your first task'}
-    >
-      <Button label="Add task" onPress={addTask} />
     </EmptyView>
   );
 
@@ -65,9 +75,12 @@ export function TasksScreen() {
         query={tasksQuery}
         filter={filter}
         appearance="cards"
-        renderRow={(task) => <TaskCard task={task} />}
-        emptyView={emptyView}
+        header={filter.isDone ? undefined : <DueServiceList />}
+        renderRow={(task) => <TaskCard task={task} today={today} />}
+        emptyView={filter.isDone ? noDoneTasksView : noOpenTasksView}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
