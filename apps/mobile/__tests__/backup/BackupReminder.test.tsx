@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { addDays } from 'date-fns/addDays';
 import { fillField, openTab, pressButton, pressText } from '../support/actions';
 import { createTestApp } from '../support/testApp';
 import {
@@ -20,7 +19,9 @@ async function createBackedUpApp() {
 }
 
 async function openMoreAfterDays({ context, services, launchApp }: TestApp, dayCount: number) {
-  services.getNow = () => addDays(context.getNow(), dayCount);
+  const laterDate = new Date(context.getNow());
+  laterDate.setDate(laterDate.getDate() + dayCount);
+  services.getNow = () => laterDate;
   await launchApp();
   await openTab('More');
   await screen.findByText('1 open');

@@ -11,7 +11,7 @@ import { TooManyEntriesError } from './errors';
 import { MAX_ARCHIVE_ENTRY_COUNT, METHOD_STORE, type ArchiveEntry } from './zipFormat';
 
 /** Await each call before the next. End with `finish`, or with `abort` after any error. */
-export interface ArchiveWriter {
+interface ArchiveWriter {
   /** Adds a deflated entry. */
   addBytes(name: string, bytes: Uint8Array, reportProgress?: ProgressReporter): Promise<void>;
   /** Adds a FileStore file uncompressed, in chunks. Photos and PDFs are compressed already. */

@@ -10,7 +10,7 @@ export const lastBackupSchema = z.object({
   hasChanges: z.boolean(),
 });
 
-export type LastBackup = z.infer<typeof lastBackupSchema>;
+type LastBackup = z.infer<typeof lastBackupSchema>;
 
 /** Returns 0 for a backup dated after `now`, which a wrong clock can produce. */
 export function calculateBackupAgeDays(createdAt: string, now: Date): number {

@@ -9,7 +9,7 @@ import type { Manifest } from './manifest';
 import { countRecords, deleteAllRecords, sumRecordCounts, TABLE_NAMES } from './tableData';
 
 /** Maps a path in the backup to the path that its file has on this device, where they differ. */
-export type RenamedPaths = ReadonlyMap<string, string>;
+type RenamedPaths = ReadonlyMap<string, string>;
 
 const PATH_COLUMNS = ['fileUri', 'thumbnailUri', 'originalFileUri'];
 

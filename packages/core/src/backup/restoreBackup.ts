@@ -19,7 +19,7 @@ import { replaceRecords, validateRecords } from './replaceRecords';
 import { stageFiles, type StagedFile } from './stageFiles';
 import { runInTemporaryDirectory } from './temporaryDirectory';
 
-export interface RestoreResult {
+interface RestoreResult {
   /** The backup's preferences, for the caller to store. */
   preferences: Preferences;
   safetyCopy: CreatedBackup | null;

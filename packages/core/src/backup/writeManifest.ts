@@ -16,7 +16,7 @@ const ESTIMATED_BYTES_PER_RECORD = 600;
 
 type AppendText = (text: string) => Promise<void>;
 
-export interface Snapshot {
+interface Snapshot {
   backupFiles: BackupFile[];
   missingFileOwners: MissingFileOwner[];
 }
