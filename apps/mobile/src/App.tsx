@@ -46,7 +46,7 @@ export function App({ services }: { services: Services }) {
               <CoreReactContext value={startup.context}>
                 <SettingsContext value={startup.settings}>
                   <RenderErrorBoundary>
-                    <RunningApp />
+                    <RunningApp runStorageCleanup={startup.runStorageCleanup} />
                   </RenderErrorBoundary>
                 </SettingsContext>
               </CoreReactContext>

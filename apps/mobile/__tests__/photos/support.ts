@@ -28,3 +28,19 @@ export async function takePhoto({ services }: TestApp, expectedTileName: string)
   await pressButton('Take photo');
   await screen.findByRole('button', { name: expectedTileName });
 }
+
+export async function openPhotoEditor() {
+  const app = await openLocomotivePhotos(1);
+  await pressButton('Photo 1 of 1, cover');
+  await pressButton('Edit');
+  await screen.findByRole('heading', { name: 'Edit photo' });
+  return app;
+}
+
+/** Waits for the viewer, returns to the locomotive editor and saves it. */
+export async function saveFromViewer() {
+  await screen.findByRole('heading', { name: /^Photo \d+ of \d+$/ });
+  await pressButton('Back');
+  await pressButton('Save');
+  await screen.findByText('BN 2085 saved');
+}

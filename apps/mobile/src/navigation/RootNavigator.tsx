@@ -1,6 +1,12 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { useDraftRecovery } from '../startup/useDraftRecovery';
 import { useTheme } from '../theme';
 import type { RootRoutes, StackRoutes } from './routes';
 import { STACK_SCREENS } from './stackScreens';
@@ -12,6 +18,8 @@ const STACK_ENTRIES = Object.entries(STACK_SCREENS) as [keyof StackRoutes, Compo
 
 export function RootNavigator() {
   const { colors, isDark } = useTheme();
+  const navigationRef = useNavigationContainerRef<RootRoutes>();
+  const recoverDraft = useDraftRecovery(navigationRef);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationColors = {
     primary: colors.primaryText,
@@ -22,6 +30,8 @@ export function RootNavigator() {
   };
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={() => void recoverDraft()}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...navigationColors } }}
       documentTitle={{ formatter: () => 'Yardbook' }}
     >

@@ -32,16 +32,34 @@ async function saveScaledJpeg(
   }
 }
 
+/** Returns the path of a new file. A failure leaves no partial file. */
+async function createJpegFile(
+  context: CoreContext,
+  image: DecodedImage,
+  maxDimension: number,
+  quality: number,
+): Promise<string> {
+  const path = createPhotoPath(context);
+  try {
+    await saveScaledJpeg(image, path, maxDimension, quality);
+    return path;
+  } catch (error) {
+    await deleteReleasedFiles(context, [path]);
+    throw error;
+  }
+}
+
+export function saveThumbnail(context: CoreContext, image: DecodedImage): Promise<string> {
+  return createJpegFile(context, image, MAX_THUMBNAIL_DIMENSION, THUMBNAIL_QUALITY);
+}
+
 /** Writes a new photo file and its thumbnail, or neither. */
 export async function savePhotoFiles(context: CoreContext, image: DecodedImage) {
-  const fileUri = createPhotoPath(context);
-  const thumbnailUri = createPhotoPath(context);
+  const fileUri = await createJpegFile(context, image, MAX_PHOTO_DIMENSION, PHOTO_QUALITY);
   try {
-    await saveScaledJpeg(image, fileUri, MAX_PHOTO_DIMENSION, PHOTO_QUALITY);
-    await saveScaledJpeg(image, thumbnailUri, MAX_THUMBNAIL_DIMENSION, THUMBNAIL_QUALITY);
-    return { fileUri, thumbnailUri };
+    return { fileUri, thumbnailUri: await saveThumbnail(context, image) };
   } catch (error) {
-    await deleteReleasedFiles(context, [fileUri, thumbnailUri]);
+    await deleteReleasedFiles(context, [fileUri]);
     throw error;
   }
 }

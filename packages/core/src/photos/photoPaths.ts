@@ -7,3 +7,8 @@ export function listPhotoPaths(photos: readonly PhotoFiles[]): string[] {
     originalFileUri === null ? [fileUri, thumbnailUri] : [fileUri, thumbnailUri, originalFileUri],
   );
 }
+
+/** The unedited image, from which every edit starts. */
+export function getOriginalPath({ fileUri, originalFileUri }: PhotoFiles): string {
+  return originalFileUri ?? fileUri;
+}

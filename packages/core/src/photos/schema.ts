@@ -18,6 +18,9 @@ export const photoDraftSchema = z.object({
   straightenDeg: z.number().min(-MAX_STRAIGHTEN_DEGREES).max(MAX_STRAIGHTEN_DEGREES),
 });
 
+/** Both angles are clockwise and relative to the original image. */
+export const photoEditSchema = photoDraftSchema.pick({ rotation: true, straightenDeg: true });
+
 export const photoSchema = photoDraftSchema.extend({
   ownerType: z.enum(['loco', 'car', 'item']),
   ownerId: idSchema,
@@ -25,5 +28,6 @@ export const photoSchema = photoDraftSchema.extend({
 });
 
 export type PhotoDraft = z.infer<typeof photoDraftSchema>;
+export type PhotoEdit = z.infer<typeof photoEditSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 export type PhotoOwner = Pick<Photo, 'ownerType' | 'ownerId'>;

@@ -15,7 +15,7 @@ const pendingDraftSchema = z.object({
   }),
 });
 
-export type PendingDraft = z.infer<typeof pendingDraftSchema>;
+type PendingDraft = z.infer<typeof pendingDraftSchema>;
 
 export function readPendingDraft(settings: SettingsCache): PendingDraft | undefined {
   return parseSetting(settings.getText(PENDING_DRAFT_KEY), pendingDraftSchema);

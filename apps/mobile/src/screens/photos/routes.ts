@@ -1,10 +1,16 @@
 import type { ScreenMap } from '../../navigation/screenMap';
-import { PendingScreen } from '../PendingScreen';
+import { PhotoEditorScreen } from './PhotoEditorScreen';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
 
-export type PhotosRoutes = {
-  PhotoViewer: { editorKey: string; photoId: string };
-};
+export interface PhotoParams {
+  /** The route key of the open editor whose form holds the photo. */
+  editorKey: string;
+  photoId: string;
+}
+
+export type PhotosRoutes = Record<'PhotoViewer' | 'PhotoEditor', PhotoParams>;
 
 export const PHOTOS_SCREENS: ScreenMap<PhotosRoutes> = {
-  PhotoViewer: PendingScreen,
+  PhotoViewer: PhotoViewerScreen,
+  PhotoEditor: PhotoEditorScreen,
 };
