@@ -23,7 +23,7 @@ export async function getRecord<T extends Exclude<TableName, 'JobLoco' | 'Column
 }
 
 /** Bounds the SQL expression depth when a long text is pasted into a search field. */
-const MAX_SEARCH_TERM_COUNT = 20;
+export const MAX_SEARCH_TERM_COUNT = 20;
 
 /**
  * True when each word of `search` occurs in one of the `searchText` columns named in `columns`.
