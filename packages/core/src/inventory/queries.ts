@@ -1,7 +1,13 @@
-import { sql } from 'kysely';
-import { getRecord, matchSearch, type PageRange } from '../database/readRecords';
+import { sql, type SqlBool } from 'kysely';
+import {
+  getRecord,
+  matchSearch,
+  MAX_SEARCH_TERM_COUNT,
+  type PageRange,
+} from '../database/readRecords';
 import type { Database } from '../database/tables';
 import { listPhotos, selectCoverThumbnail } from '../photos/ownedPhotos';
+import { splitSearchTerms } from '../text/normalization';
 import { ITEM_VALUE, NEEDS_REORDER, TOTAL_VALUE } from './rules';
 import type { ItemInput } from './schema';
 
@@ -20,16 +26,26 @@ export interface ItemFilter {
 const SORT_ORDERS = {
   value: sql`${ITEM_VALUE} desc nulls last`,
   quantity: sql`InventoryItem.quantity`,
-  category: sql`Category.sortKey nulls last`,
+  category: sql`${selectCategoryColumn('sortKey')} nulls last, categoryId`,
   storage: sql`InventoryItem.storageLocation collate nocase nulls last`,
 };
 
+// Category is read through subqueries, because a join would look it up for every scanned item.
+
+function selectCategoryColumn(column: 'name' | 'sortKey') {
+  return sql<string | null>`(select ${sql.ref(column)} from Category where id = categoryId)`;
+}
+
+function matchItemOrCategory(term: string) {
+  const categoryIds = sql`select id from Category where ${matchSearch(term, 'Category.searchText')}`;
+  return sql<SqlBool>`(${matchSearch(term, 'InventoryItem.searchText')} or categoryId in (${categoryIds}))`;
+}
+
 function selectMatchingItems(database: Database, filter: ItemFilter) {
   const { search = '', categoryId, forSale, needsReorder } = filter;
-  let query = database
-    .selectFrom('InventoryItem')
-    .leftJoin('Category', 'Category.id', 'InventoryItem.categoryId')
-    .where(matchSearch(search, 'InventoryItem.searchText', 'Category.searchText'));
+  let query = database.selectFrom('InventoryItem');
+  for (const term of splitSearchTerms(search).slice(0, MAX_SEARCH_TERM_COUNT))
+    query = query.where(matchItemOrCategory(term));
   if (categoryId !== undefined) query = query.where('categoryId', 'is', categoryId);
   if (forSale) query = query.where('forSale', '=', true);
   if (needsReorder) query = query.where(NEEDS_REORDER);
@@ -43,7 +59,7 @@ export function selectItems(database: Database, filter: ItemFilter) {
     'InventoryItem.id',
     'InventoryItem.name',
     'categoryId',
-    'Category.name as categoryName',
+    selectCategoryColumn('name').as('categoryName'),
     'kind',
     'quantity',
     'unitValue',
@@ -83,7 +99,7 @@ export function listCategorySubtotals(database: Database, filter: ItemFilter = {
   return selectMatchingItems(database, filter)
     .select(({ fn }) => [
       'categoryId',
-      'Category.name as categoryName',
+      selectCategoryColumn('name').as('categoryName'),
       fn.countAll<number>().as('itemCount'),
       TOTAL_VALUE.as('totalValue'),
     ])
