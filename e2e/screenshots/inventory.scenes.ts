@@ -68,4 +68,10 @@ export const scenes: Scene[] = [
     await openEditor(page);
     await clickButton(page, 'Copy to roster');
   }),
+  createScene('copied-car', 'sample', 'Reporting mark', async (page) => {
+    await openInventory(page);
+    await page.getByText('40 ft boxcar kit').click();
+    await clickButton(page, 'Copy to roster');
+    await clickButton(page, 'Rolling stock');
+  }),
 ];
