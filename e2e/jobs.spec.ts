@@ -1,0 +1,81 @@
+import type { Locator, Page } from '@playwright/test';
+import { clickButton, fillField, openTab } from './support/actions';
+import { openJob, openJobOrder } from './support/jobs';
+import { expect, openPreview, test } from './support/test';
+
+const HOLD_MILLISECONDS = 600;
+const MOVE_STEP_COUNT = 20;
+
+async function dragWithLongPress(page: Page, source: Locator, target: Locator) {
+  await target.hover();
+  await source.hover();
+  const box = await target.boundingBox();
+  if (!box) throw new Error('target is not visible');
+  await page.mouse.down();
+  await page.waitForTimeout(HOLD_MILLISECONDS);
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2, { steps: MOVE_STEP_COUNT });
+  await page.waitForTimeout(HOLD_MILLISECONDS);
+  await page.mouse.up();
+}
+
+test.beforeEach(({ page }) => openPreview(page, 'sample'));
+
+test('a dragged job keeps its new position after a reload', async ({ page }) => {
+  const expectedOrder = [/^Yard Switcher/, /^Mill Creek Turn/, /^Coal Drag/];
+  const rows = page.getByRole('button', { name: /^(Mill Creek Turn|Coal Drag|Yard Switcher)/ });
+  await openJobOrder(page);
+  await page.getByText(/^Hold a job/).waitFor();
+
+  await dragWithLongPress(page, rows.nth(2), rows.nth(0));
+  await expect(rows).toHaveText(expectedOrder);
+  await clickButton(page, 'Back');
+  await page.getByText('3 of 6 steps').waitFor();
+  await page.reload();
+  await openTab(page, 'Jobs');
+
+  await expect(rows).toHaveText(expectedOrder);
+});
+
+test('a dragged step is saved in its new position', async ({ page }) => {
+  const firstStep = page.getByRole('textbox', { name: 'Step 1' });
+  await openJob(page, 'Yard Switcher');
+  await page.getByRole('textbox', { name: 'Description' }).scrollIntoViewIfNeeded();
+
+  await dragWithLongPress(page, page.getByLabel('Reorder step 3'), page.getByLabel('Reorder step 1'));
+  await expect(firstStep).toHaveValue('Shove westbound cars to Track 5');
+  await clickButton(page, 'Save');
+  await page.getByText('Yard Switcher saved').waitFor();
+  await openJob(page, 'Yard Switcher');
+
+  await expect(firstStep).toHaveValue('Shove westbound cars to Track 5');
+});
+
+test('an added step takes the keyboard focus', async ({ page }) => {
+  await openJob(page, 'Yard Switcher');
+
+  await clickButton(page, 'Add step');
+
+  await expect(page.getByRole('textbox', { name: 'Step 4' })).toBeFocused();
+});
+
+test('a blank step takes the keyboard focus when Save fails', async ({ page }) => {
+  await openJob(page, 'Yard Switcher');
+  await fillField(page, 'Step 2', '');
+
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('textbox', { name: 'Step 2' })).toBeFocused();
+});
+
+test('a completed step survives a reload', async ({ page }) => {
+  const step = page.getByRole('checkbox', { name: 'Spot ATSF 49212 at the feed mill' });
+  await openJob(page, 'Mill Creek Turn');
+
+  await step.click();
+  await clickButton(page, 'Back');
+  await page.getByText('4 of 6 steps', { exact: true }).waitFor();
+  await page.reload();
+  await openJob(page, 'Mill Creek Turn');
+
+  await expect(step).toBeChecked();
+});
