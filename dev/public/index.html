@@ -23,6 +23,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A multiline field grows with its text on the phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
