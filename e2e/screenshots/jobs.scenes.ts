@@ -5,7 +5,8 @@ import { openJob, openJobOrder } from '../support/jobs';
 import { createScene } from './createScene';
 import type { Scene } from './scenes';
 
-const LONG_NAME = 'Rocky Mountain Division Eastbound Perishables and Interchange Transfer, Second 84';
+const LONG_NAME =
+  'Rocky Mountain Division Eastbound Perishables and Interchange Transfer, Second 84';
 const LONG_STEP =
   'Cut off short of the highway crossing, flag it, and shove the two reefers to the ice dock';
 
@@ -91,7 +92,7 @@ const editorScenes = [
     await openJob(page, 'Yard Switcher');
     await clickButton(page, 'Assign locomotives');
   }),
-  createScene('locomotive-picker-empty', 'empty', /no locomotives yet/, async (page) => {
+  createScene('locomotive-picker-empty', 'empty', 'No locomotives yet', async (page) => {
     await openNewJob(page);
     await clickButton(page, 'Assign locomotives');
   }),

@@ -4,7 +4,8 @@ import { injectFault } from '../support/faults';
 import { createScene } from './createScene';
 import type { Scene } from './scenes';
 
-const LONG_NAME = 'Chicago, Milwaukee and Pacific Junction, Rocky Mountain Division Interchange Yard';
+const LONG_NAME =
+  'Chicago, Milwaukee and Pacific Junction, Rocky Mountain Division Interchange Yard';
 
 const openLayout = (page: Page) => openTab(page, 'Layout');
 

@@ -45,9 +45,11 @@ export const JobCard = memo(function JobCard({ job }: { job: JobListRow }) {
         >
           {warning || locomotiveNames || 'No locomotive yet'}
         </AppText>
-        <AppText variant="caption" color="textSecondary" style={styles.stepCount}>
-          {isActive ? `${formatNumber(job.completedStepCount)} of ${stepTotal}` : stepTotal}
-        </AppText>
+        {job.stepCount > 0 && (
+          <AppText variant="caption" color="textSecondary" style={styles.stepCount}>
+            {isActive ? `${formatNumber(job.completedStepCount)} of ${stepTotal}` : stepTotal}
+          </AppText>
+        )}
         <Icon name="chevron-right" size={18} color="textSecondary" />
       </Row>
     </Card>

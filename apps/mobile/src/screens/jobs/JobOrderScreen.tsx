@@ -3,7 +3,12 @@ import { listJobOrder, type JobOrderRow } from '@yardbook/core/jobs/queries';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
+import ReorderableList, {
+  reorderItems,
+  useReorderableDrag,
+  type ReorderableListDragEndEvent,
+} from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Screen } from '../../components/Screen';
 import { useCoreMutation } from '../../data/mutations';
 import { EditorLoader } from '../../forms/EditorLoader';
@@ -22,6 +27,8 @@ const TITLE = 'Reorder jobs';
 const LONG_PRESS_DELAY_MS = 250;
 /** Just after the long press, so that scrolling and the back gesture keep working. */
 const PAN_ACTIVATION_DELAY_MS = LONG_PRESS_DELAY_MS + 20;
+const DROP_ANIMATION_MS = 150;
+const DROP_COMMIT_DELAY_MS = DROP_ANIMATION_MS + 50;
 
 interface DraggableJobProps {
   job: JobOrderRow;
@@ -61,6 +68,8 @@ function JobOrderEditor({ initialJobs }: { initialJobs: JobOrderRow[] }) {
   const { playHaptic } = useServices();
   const { openSheet, sheetProps } = useSheet();
   const [jobs, setJobs] = useState(initialJobs);
+  // Part of each row's key, so that a drop remounts the rows and clears their drag offsets.
+  const [dropCount, setDropCount] = useState(0);
   const [menu, setMenu] = useState({ title: '', actions: [] as SheetAction[] });
   const saveMutation = useCoreMutation('Order not saved', saveJobOrder);
   const panGesture = useMemo(
@@ -76,6 +85,19 @@ function JobOrderEditor({ initialJobs }: { initialJobs: JobOrderRow[] }) {
       reorderedJobs.map((job) => job.id),
       { onError: () => setJobs(jobs) },
     );
+  }
+
+  function commitDrop({ from, to }: ReorderableListDragEndEvent) {
+    setTimeout(() => {
+      setDropCount((count) => count + 1);
+      moveJob(from, to);
+    }, DROP_COMMIT_DELAY_MS);
+  }
+
+  // Used instead of onReorder, which version 0.18 skips for a row dropped at its exact final offset.
+  function handleDragEnd(event: ReorderableListDragEndEvent) {
+    'worklet';
+    if (event.from !== event.to) scheduleOnRN(commitDrop, event);
   }
 
   function renderJob({ item: job, index }: { item: JobOrderRow; index: number }) {
@@ -96,9 +118,11 @@ function JobOrderEditor({ initialJobs }: { initialJobs: JobOrderRow[] }) {
       </ContentColumn>
       <ReorderableList
         data={jobs}
-        keyExtractor={(job) => job.id}
+        keyExtractor={(job) => `${job.id}:${dropCount}`}
         renderItem={renderJob}
-        onReorder={({ from, to }) => moveJob(from, to)}
+        onDragEnd={handleDragEnd}
+        onReorder={() => undefined}
+        animationDuration={DROP_ANIMATION_MS}
         panGesture={panGesture}
         initialNumToRender={12}
         windowSize={3}

@@ -32,7 +32,7 @@ function describeStatus(
       return `Add ${joinParts(missingParts, ' and ')} to make this job Ready.`;
     }
     case 'Ready':
-      return 'This job is ready to run.';
+      return 'Tap Start session to run this job.';
     case 'Active':
       return startedAt ? `Started ${formatTimestamp(startedAt)}.` : 'This job is running.';
     case 'Done':

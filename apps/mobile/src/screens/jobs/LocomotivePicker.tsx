@@ -64,7 +64,11 @@ function LocomotiveOptions(selectionProps: SelectionProps) {
   const emptyView = search ? (
     <NoMatchesView onClearFilters={() => setSearch('')} />
   ) : (
-    <EmptyView picture="train" title="Your roster has no locomotives yet" />
+    <EmptyView
+      picture="train"
+      title="No locomotives yet"
+      message="Add one to your roster, then assign it here."
+    />
   );
   return (
     <Fill>

@@ -2,7 +2,7 @@ import type { JobInput } from '@yardbook/core/jobs/schema';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { createStylesHook, sizes, spacing } from '../../theme';
 import type { SheetAction } from '../../ui/ActionSheet';
 import { AppText } from '../../ui/AppText';
 import { AppTextInput } from '../../ui/AppTextInput';
@@ -67,7 +67,7 @@ export function StepRow({ index, actions, autoFocus, onOpenMenu }: StepRowProps)
 }
 
 const useStyles = createStylesHook((colors) => ({
-  box: { borderRadius: radii.card, backgroundColor: colors.background },
+  box: { backgroundColor: colors.background },
   handle: {
     minWidth: 52,
     minHeight: sizes.control,
@@ -75,5 +75,5 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  input: { paddingVertical: spacing.md, paddingHorizontal: 0, textAlignVertical: 'center' },
+  input: { paddingTop: 15, paddingBottom: 14, paddingHorizontal: 0, textAlignVertical: 'center' },
 }));
