@@ -1,18 +1,16 @@
-import { z } from 'zod';
-import { useSetting } from '../../data/settingsCache';
 import { createOptions } from '../../ui/options';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { LocomotiveRoster } from '../locomotives/LocomotiveRoster';
 import { RollingStockRoster } from '../rollingStock/RollingStockRoster';
+import { segmentSchema, useRosterSegment } from './useRosterSegment';
 
-const segmentSchema = z.enum(['locomotives', 'rollingStock']);
 const SEGMENT_OPTIONS = createOptions(segmentSchema.options, {
   locomotives: 'Locomotives',
   rollingStock: 'Rolling Stock',
 });
 
 export function RosterScreen() {
-  const [segment, setSegment] = useSetting('rosterSegment', segmentSchema, 'locomotives');
+  const [segment, setSegment] = useRosterSegment();
   const Roster = segment === 'locomotives' ? LocomotiveRoster : RollingStockRoster;
   return (
     <Roster
