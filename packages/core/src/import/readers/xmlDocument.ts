@@ -11,12 +11,15 @@ const UNPARSED_ELEMENTS = ['..values', '..types'];
 /** Never resolves a DTD or an external entity, and refuses a file that declares entities. */
 export async function parseXml(text: string): Promise<XmlElement> {
   if (text.includes('<!ENTITY')) throw new ImportFileError('unsupportedXml');
-  const [{ XMLParser }, { SyntaxValidator }, { EntityDecoder }] = await Promise.all([
+  const [xml, { EntityDecoder }] = await Promise.all([
     import('fast-xml-parser'),
-    import('fast-xml-validator'),
     import('@nodable/entities'),
   ]);
-  const parser = new XMLParser({
+  // The parser alone accepts a truncated file.
+  // eslint-disable-next-line @typescript-eslint/no-deprecated -- Its successor, fast-xml-validator, needs Buffer and a Windows-1252 TextDecoder, which Hermes lacks.
+  const validation = xml.XMLValidator.validate(text);
+  if (validation !== true) throw new ImportFileError('malformedXml', String(validation.err.line));
+  const parser = new xml.XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: '@',
     parseTagValue: false,
@@ -27,11 +30,9 @@ export async function parseXml(text: string): Promise<XmlElement> {
     stopNodes: UNPARSED_ELEMENTS,
   });
   try {
-    SyntaxValidator.validate(text);
     return parser.parse(text) as XmlElement;
-  } catch (error) {
-    const { line } = error as { line?: number };
-    throw new ImportFileError('malformedXml', line === undefined ? '' : String(line));
+  } catch {
+    throw new ImportFileError('malformedXml');
   }
 }
 
