@@ -8,6 +8,7 @@ import { createReview } from '@yardbook/core/import/review';
 import { isLocationRow, listRowWarnings, type ReviewRow } from '@yardbook/core/import/reviewRow';
 import { IMPORT_TARGETS, type ImportTarget } from '@yardbook/core/import/schema';
 import { groupLocationRows, mergeLocationRows } from '@yardbook/core/import/targets/locations';
+import { describeError } from '@yardbook/mobile/src/errors/describeError';
 import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join, resolve } from 'node:path';
@@ -55,7 +56,9 @@ async function checkFile(
     name: basename(path),
     byteCount: (await stat(path)).size,
   };
-  const source = await openImportSource(context, file);
+  const source = await openImportSource(context, file).catch((error: unknown) => {
+    throw new Error(describeError(error), { cause: error });
+  });
   try {
     const { table } = source;
     const target = table.target ?? requestedTarget ?? guessTarget(table);

@@ -1,4 +1,5 @@
 import {
+  changeColumn,
   needsSeparatorAnswer,
   type ColumnMapping,
   type ImportMapping,
@@ -11,14 +12,19 @@ const COLLECTION_CSV = `Location,Reporting Mark,Car Type,Brand,Car #,Weight,Buil
 Tub A,RDG,Gondola,Accurail,0418,52300,9/1929,$18.75,Weathered
 Tub B,,Caboose,Kato,92830,38100,2-1942,,`;
 
-function changeColumn(columnIndex: number, changes: Partial<ColumnMapping>) {
-  return (mapping: ImportMapping) => ({
-    ...mapping,
-    columns: mapping.columns.map((column, index) =>
-      index === columnIndex ? { ...column, ...changes } : column,
-    ),
-  });
+function createColumnChange(columnIndex: number, changes: Partial<ColumnMapping>) {
+  return (mapping: ImportMapping) => changeColumn(mapping, columnIndex, changes);
 }
+
+test.each([
+  ['inventory', COLLECTION_CSV],
+  ['inventory', 'Road,Car #,Car Type,Brand,DCC ID,Price,Box\nRDG,900,Diesel,Kato,900,120,A'],
+  ['locomotives', 'Road,Number,Model,Maker,Address,Price\nRDG,900,FP7,Kato,900,120'],
+  ['cars', 'Mark,Number,Type,Weight\nRDG,418,Gondola,3.5'],
+  ['locations', 'Town,Track,Turnouts\nEaston,Lead,2'],
+])('guesses the target %s from the headers', async (target, csv) => {
+  expect((await readRows(csv))[0]).toMatchObject({ target });
+});
 
 describe('inventory', () => {
   test('composes a name from mark, number and type', async () => {
@@ -62,7 +68,7 @@ describe('inventory', () => {
   });
 
   test('divides an asking price that is marked as a line total', async () => {
-    const changeMapping = changeColumn(2, { isLineTotal: true });
+    const changeMapping = createColumnChange(2, { isLineTotal: true });
 
     expect(await readRows('Name,Qty,Asking\nKit,4,30', { changeMapping })).toMatchObject([
       { forSale: true, askingPrice: 7.5 },
@@ -127,7 +133,7 @@ describe('an ambiguous decimal separator', () => {
 
   test('follows the answer', async () => {
     expect(
-      await readRows(csv, { changeMapping: changeColumn(1, { decimalSeparator: ',' }) }),
+      await readRows(csv, { changeMapping: createColumnChange(1, { decimalSeparator: ',' }) }),
     ).toMatchObject([{ unitValue: 1250, errors: [] }]);
   });
 });

@@ -80,6 +80,13 @@ test('shows a total row as left out', async () => {
   expect(rows[2]).toMatchObject({ isIncluded: false, warnings: ['This looks like a total row.'] });
 });
 
+test('shows a row of units below the header as left out', async () => {
+  expect(await readRows('Name,Qty,Price\n,pcs,(USD)\nKit,2,5')).toMatchObject([
+    { isIncluded: false, warnings: ['This looks like a row of units.'] },
+    { isIncluded: true },
+  ]);
+});
+
 test('shows a repeated header as left out', async () => {
   expect((await readRows(`${CSV}\n${CSV}`))[2]).toMatchObject({ name: 'Name', isIncluded: false });
 });

@@ -79,11 +79,14 @@ export function guessFieldKeys(table: SourceTable, target: ImportTarget): (strin
 }
 
 /** The share of its columns that a spreadsheet must match to be more than an inventory list. */
-const MIN_MATCHED_SHARE = 0.7;
+const MIN_MATCHED_SHARE = 0.6;
 
 export function guessTarget(table: SourceTable): ImportTarget {
   if (table.target) return table.target;
-  const scores = IMPORT_TARGETS.map((target) => {
+  // A "Car type" or "Car #" column can be mapped for locomotives, but never suggests them.
+  const hasCarColumn = table.columns.some(({ header }) => /^car\b/i.test(header));
+  const targets = IMPORT_TARGETS.filter((target) => target !== 'locomotives' || !hasCarColumn);
+  const scores = targets.map((target) => {
     const fieldKeys = guessFieldKeys(table, target).filter((fieldKey) => fieldKey !== null);
     const fieldCount = new Set(fieldKeys).size;
     const isEligible =

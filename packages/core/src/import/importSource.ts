@@ -15,6 +15,8 @@ import type { SourceTable } from './sourceTable';
 /** A picked file, kept open from the mapping step until the commit. */
 export interface ImportSource {
   fileName: string;
+  /** The app's copy of the file. */
+  path: string;
   table: SourceTable;
   /** Null for a file that is not a ZIP. */
   archive: Archive | null;
@@ -22,7 +24,7 @@ export interface ImportSource {
   /** Whether each entry checked so far can be decoded, by entry name. */
   photoReadability: Map<string, boolean>;
   /** Deletes the app's copy of the file. Never rejects. */
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 export interface PickedFile {
@@ -86,7 +88,7 @@ export async function openImportSource(
     }
     const photoIndex = createPhotoIndex(archive ? listContentEntries(archive) : []);
     const fileName = pickedFile.name;
-    return { fileName, table, archive, photoIndex, photoReadability: new Map(), close };
+    return { fileName, path, table, archive, photoIndex, photoReadability: new Map(), close };
   } catch (error) {
     await close();
     throw error;

@@ -114,11 +114,23 @@ export function assignField(
   { columnIndex, fieldKey }: { columnIndex: number; fieldKey: string | null },
   defaults: MappingDefaults,
 ): ImportMapping {
+  if (mapping.columns[columnIndex]?.fieldKey === fieldKey) return mapping;
   const field = findField(mapping.target, fieldKey);
   const columns = mapping.columns.map((column, index) => {
     if (index === columnIndex) return createColumnMapping(table, index, field, defaults);
     return column.fieldKey === fieldKey && !field?.columnJoiner ? UNMAPPED_COLUMN : column;
   });
+  return { ...mapping, columns };
+}
+
+export function changeColumn(
+  mapping: ImportMapping,
+  columnIndex: number,
+  changes: Partial<ColumnMapping>,
+): ImportMapping {
+  const columns = mapping.columns.map((column, index) =>
+    index === columnIndex ? { ...column, ...changes } : column,
+  );
   return { ...mapping, columns };
 }
 

@@ -40,3 +40,17 @@ export function listColumnTexts(table: SourceTable, columnIndex: number): string
   }
   return texts;
 }
+
+const SAMPLE_COUNT = 3;
+const MAX_SAMPLE_LENGTH = 40;
+
+/** Returns the column's first distinct values, shortened to one line each. */
+export function listSampleTexts(table: SourceTable, columnIndex: number): string[] {
+  const samples = new Set<string>();
+  for (const { cells } of table.rows) {
+    const text = cells[columnIndex];
+    if (text) samples.add(text.slice(0, MAX_SAMPLE_LENGTH).replaceAll('\n', ' '));
+    if (samples.size === SAMPLE_COUNT) break;
+  }
+  return Array.from(samples);
+}

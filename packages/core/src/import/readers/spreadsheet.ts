@@ -8,6 +8,9 @@ export const HEADER_SEARCH_ROW_COUNT = 20;
 const TOTAL_LABEL =
   /^((grand|sub)[ -]?)?(totals?|sum|summe|gesamt|gesamtsumme|totaal)\b ?(value|items|cost)?:?$/i;
 
+const UNIT_LABEL =
+  /^([([].{1,12}[)\]]|[$€£%]|usd|eur|gbp|pcs|ea|each|units?|-|k?g|oz|lbs?|[cm]?m|in|ft|hp|year)$/i;
+
 function isNumeric(text: string): boolean {
   const { withPoint, withComma } = listNumberReadings(text, false);
   return withPoint !== null || withComma !== null;
@@ -39,10 +42,17 @@ function isTotalRow({ cells }: SourceRow): boolean {
   return filledCells.filter(isNumeric).length === filledCells.length - 1;
 }
 
-function classifyRow(row: SourceRow, headers: readonly string[], namedCount: number): SourceRow {
+function classifyRow(
+  row: SourceRow,
+  index: number,
+  headers: readonly string[],
+  namedCount: number,
+): SourceRow {
   const { cells } = row;
+  if (index === 0 && namedCount > 1 && cells.every((text) => text === '' || UNIT_LABEL.test(text)))
+    return { ...row, exclusionReason: 'This looks like a row of units.' };
   if (isTotalRow(row)) return { ...row, exclusionReason: 'This looks like a total row.' };
-  if (namedCount > 1 && headers.every((header, index) => header === (cells[index] ?? '')))
+  if (namedCount > 1 && headers.every((header, column) => header === (cells[column] ?? '')))
     return { ...row, exclusionReason: 'This row repeats the column names.' };
   if (row.error) return row;
   if (cells.length > headers.length && cells.slice(headers.length).some(Boolean)) {
@@ -78,7 +88,7 @@ export function createSpreadsheetTable(
     })),
     rows: records
       .slice((headerIndex ?? -1) + 1)
-      .map((row) => classifyRow(row, headers, namedCount)),
+      .map((row, index) => classifyRow(row, index, headers, namedCount)),
     notices: describeLeadingRecords(records.slice(0, headerIndex ?? 0)),
     sheet: { records, headerIndex },
   };
