@@ -2,5 +2,22 @@ import type { ExportRoutes } from '../screens/export/routes';
 import type { HelpPages } from './types';
 
 export const EXPORT_HELP: HelpPages<ExportRoutes> = {
-  Export: { title: 'Export', summary: '', sections: [] },
+  Export: {
+    title: 'Export',
+    summary: 'Take a list to Excel or another program.',
+    sections: [
+      {
+        heading: 'CSV or ZIP',
+        text: 'A CSV opens in Excel, Numbers and Google Sheets. A ZIP holds the same CSV and the photos. Choose a list, then share the file or save it to a folder. Yardbook can import either one again.',
+      },
+      {
+        heading: 'Apostrophes',
+        text: 'Some cells start with an apostrophe so that a spreadsheet leaves them alone: 0042 keeps its zeros, 4-8-4 doesn’t become a date, and nothing runs as a formula. Importing the file removes them.',
+      },
+      {
+        heading: 'Not a backup',
+        text: 'An export leaves out jobs, tasks, references and service logs. To keep everything, use Backup & Restore.',
+      },
+    ],
+  },
 };

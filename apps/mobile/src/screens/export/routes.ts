@@ -1,10 +1,10 @@
 import type { ScreenMap } from '../../navigation/screenMap';
-import { PendingScreen } from '../PendingScreen';
+import { ExportScreen } from './ExportScreen';
 
 export type ExportRoutes = {
   Export: undefined;
 };
 
 export const EXPORT_SCREENS: ScreenMap<ExportRoutes> = {
-  Export: PendingScreen,
+  Export: ExportScreen,
 };
