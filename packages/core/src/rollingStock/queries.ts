@@ -28,12 +28,13 @@ export const CAR_COLUMN_KEYS = [
 ] as const;
 export type CarColumnKey = (typeof CAR_COLUMN_KEYS)[number];
 
+export type CarSubset = 'all' | 'underweight' | 'dueService';
+
 export interface CarFilter {
   /** The calendar date against which service is due. */
   today: string;
   search?: string;
-  isUnderweight?: boolean;
-  hasDueService?: boolean;
+  subset?: CarSubset;
   sort?: { columnKey: CarColumnKey; direction: 'asc' | 'desc' };
 }
 
@@ -86,8 +87,8 @@ export async function listCars(database: Database, filter: CarFilter, page: Page
       hasDueService.as('hasDueService'),
     ])
     .where(matchSearch(filter.search ?? '', 'searchText'));
-  if (filter.isUnderweight) query = query.where(matchUnderweight(standard));
-  if (filter.hasDueService) query = query.where(hasDueService);
+  if (filter.subset === 'underweight') query = query.where(matchUnderweight(standard));
+  if (filter.subset === 'dueService') query = query.where(hasDueService);
   for (const expression of listSortExpressions(columnKey, standard))
     query = query.orderBy(expression, (order) => order[direction]().nullsLast());
   const nameDirection = columnKey === 'car' ? direction : 'asc';
@@ -98,6 +99,8 @@ export async function listCars(database: Database, filter: CarFilter, page: Page
     .offset(page.offset)
     .execute();
 }
+
+export type CarCounts = Awaited<ReturnType<typeof getCarCounts>>;
 
 export async function getCarCounts(database: Database, today: string) {
   const standard = await getWeightStandard(database);

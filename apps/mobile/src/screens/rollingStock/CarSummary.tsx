@@ -6,8 +6,9 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Column, Fill, Row } from '../../ui/Stack';
 import { useIsNarrow } from '../../ui/useIsNarrow';
+import { BoxcarDrawing } from './BoxcarDrawing';
 import type { CarFormValues } from './carForm';
-import { getCarTypeIcon } from './carTypes';
+import { DEFAULT_CAR_ICON, getCarTypeIcon } from './carTypes';
 
 /** The head of the editor, which follows the form's current values. */
 export function CarSummary({ control }: { control: Control<CarFormValues> }) {
@@ -16,6 +17,9 @@ export function CarSummary({ control }: { control: Control<CarFormValues> }) {
     control,
     name: ['reportingMark', 'number', 'carType', 'model', 'photos'],
   });
+  const name = formatCarName({ reportingMark, number });
+  const description = joinParts([carType, model]);
+  const typeIcon = getCarTypeIcon(carType);
   return (
     <Row gap="md">
       <Thumbnail
@@ -23,16 +27,20 @@ export function CarSummary({ control }: { control: Control<CarFormValues> }) {
         width={thumbnailWidth}
         height={Math.round(thumbnailWidth * 0.7)}
         placeholder={
-          <Icon name={getCarTypeIcon(carType)} size={thumbnailWidth * 0.6} color="iconMuted" />
+          typeIcon === DEFAULT_CAR_ICON ? (
+            <BoxcarDrawing width={thumbnailWidth * 0.86} color="iconMuted" />
+          ) : (
+            <Icon name={typeIcon} size={thumbnailWidth * 0.6} color="iconMuted" />
+          )
         }
       />
       <Fill>
         <Column gap="xs">
           <AppText variant="heading" numberOfLines={1}>
-            {formatCarName({ reportingMark, number }) || 'New car'}
+            {name || 'New car'}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {joinParts([carType, model]) || 'Only the mark and number are required'}
+            {description || (name ? 'No type yet' : 'Start with the mark and number')}
           </AppText>
         </Column>
       </Fill>

@@ -17,6 +17,8 @@ export const COMMON_CAR_TYPES = [
   'Well car',
 ];
 
+export const DEFAULT_CAR_ICON: IconName = 'train-car-box';
+
 /** The first match wins, so specific patterns come before general ones. */
 const TYPE_ICONS: [pattern: RegExp, icon: IconName][] = [
   [/covered hopper|grain|cement/i, 'train-car-hopper-covered'],
@@ -33,5 +35,5 @@ const TYPE_ICONS: [pattern: RegExp, icon: IconName][] = [
 
 /** `carType` is free text; anything unrecognized is drawn as a boxcar. */
 export function getCarTypeIcon(carType: string): IconName {
-  return TYPE_ICONS.find(([pattern]) => pattern.test(carType))?.[1] ?? 'train-car-box';
+  return TYPE_ICONS.find(([pattern]) => pattern.test(carType))?.[1] ?? DEFAULT_CAR_ICON;
 }

@@ -1,0 +1,171 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { Animated, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../theme';
+import { ColumnHeading } from './table/ColumnHeading';
+import {
+  sizeColumns,
+  sumColumnWidths,
+  type SizedColumn,
+  type TableColumn,
+  type TableSort,
+} from './table/columns';
+import { PinnedCell } from './table/PinnedCell';
+import { TableRow, type RowDecoration } from './table/TableRow';
+
+export interface DataTableHandle<Key extends string> {
+  scrollToColumn: (columnKey: Key) => void;
+}
+
+/** Keep `columns`, `storedWidths`, `getDecoration` and `onRowPress` stable: rows are memoized. */
+interface DataTableProps<Row, Key extends string> {
+  ref?: Ref<DataTableHandle<Key>>;
+  rows: readonly Row[];
+  /** The first is pinned. */
+  columns: readonly TableColumn<Row, Key>[];
+  storedWidths: Record<string, number>;
+  sort: TableSort<Key>;
+  /** The search, filter and sort values. The table returns to the top when they change. */
+  filter: object;
+  getDecoration: (row: Row) => RowDecoration;
+  onRowPress: (row: Row) => void;
+  onSortChange: (sort: TableSort<Key>) => void;
+  /** Called once, when a resize ends. */
+  onColumnResize: (columnKey: Key, width: number) => void;
+  onEndReached: () => void;
+}
+
+/** Lays dragged widths over `storedWidths`, until those change. */
+function useColumnWidths(storedWidths: Record<string, number>) {
+  const [state, setState] = useState({ storedWidths, widths: storedWidths });
+  const widths = state.storedWidths === storedWidths ? state.widths : storedWidths;
+  const setWidth = (columnKey: string, width: number) =>
+    setState({ storedWidths, widths: { ...widths, [columnKey]: width } });
+  return { widths, setWidth };
+}
+
+/** A full-width, virtualized table with fixed headings and sortable, resizable columns. */
+export function DataTable<Row extends { id: string }, Key extends string>({
+  ref,
+  rows,
+  columns,
+  storedWidths,
+  sort,
+  filter,
+  getDecoration,
+  onRowPress,
+  onSortChange,
+  onColumnResize,
+  onEndReached,
+}: DataTableProps<Row, Key>) {
+  const styles = useStyles();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const viewportWidth = windowWidth - left - right;
+  const { widths, setWidth } = useColumnWidths(storedWidths);
+  const sizedColumns = useMemo(
+    () => sizeColumns(columns, widths, { viewportWidth, fontScale }),
+    [columns, widths, viewportWidth, fontScale],
+  );
+  const [pinnedColumn, ...scrollingColumns] = sizedColumns;
+
+  // The native driver moves the pinned cells in the scroll's own frame, as for sticky headers.
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const [trackScroll] = useState(() =>
+    Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true }),
+  );
+
+  const scrollViewRef = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => ({
+    scrollToColumn(columnKey) {
+      const index = sizedColumns.findIndex((column) => column.key === columnKey);
+      const rightEdge = sumColumnWidths(sizedColumns.slice(0, index + 1));
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, rightEdge - viewportWidth) });
+    },
+  }));
+
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const serializedFilter = JSON.stringify(filter);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [serializedFilter]);
+
+  function renderHeading(column: SizedColumn<Row, Key>) {
+    const sortDirection = sort.columnKey === column.key ? sort.direction : undefined;
+    return (
+      <ColumnHeading
+        key={column.key}
+        column={column}
+        isPinned={column === pinnedColumn}
+        sortDirection={sortDirection}
+        onSort={() =>
+          onSortChange({
+            columnKey: column.key,
+            direction: sortDirection === 'asc' ? 'desc' : 'asc',
+          })
+        }
+        onResize={(width) => setWidth(column.key, width)}
+        onResizeEnd={(width) => {
+          setWidth(column.key, width);
+          onColumnResize(column.key, width);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      horizontal
+      bounces={false}
+      overScrollMode="never"
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      onScroll={trackScroll}
+      scrollEventThrottle={1}
+      style={styles.scrollView}
+    >
+      <View style={{ width: Math.max(viewportWidth, sumColumnWidths(sizedColumns)) }}>
+        <View style={styles.headings}>
+          {pinnedColumn && (
+            <PinnedCell scrollX={scrollX} style={[styles.pinned, { width: pinnedColumn.width }]}>
+              {renderHeading(pinnedColumn)}
+            </PinnedCell>
+          )}
+          {scrollingColumns.map(renderHeading)}
+        </View>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={(row) => row.id}
+          renderItem={({ item }) => (
+            <TableRow
+              row={item}
+              columns={sizedColumns}
+              scrollX={scrollX}
+              getDecoration={getDecoration}
+              onPress={onRowPress}
+            />
+          )}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={2}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrollView: { flex: 1 },
+  headings: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  pinned: { backgroundColor: colors.surface },
+}));
