@@ -20,7 +20,19 @@ export const LOCOMOTIVE_HELP: HelpPages<LocomotiveRoutes & { Roster: undefined }
       },
       {
         heading: 'The rolling stock table',
-        text: 'The headings and the first column stay put while you scroll. Tap a heading to sort, and tap it again to reverse. Drag the bar at a heading’s right edge to resize its column; Yardbook remembers the width.',
+        text: 'The headings and the first column stay put while you scroll. Tap a heading to sort, and tap it again to reverse. Drag the bar at a heading’s right edge to resize its column; Yardbook remembers the width. Swipe sideways for more columns.',
+      },
+      {
+        heading: 'Find a car',
+        text: 'Search by mark, number, type, model, load, storage location or notes. The g and oz buttons change the unit that weights are shown in, here and in reports. The weights you entered don’t change.',
+      },
+      {
+        heading: 'Underweight cars',
+        text: 'Once your layout has a scale, the NMRA column shows how far each empty car is over or under the recommended weight, and “Underweight” lists the light ones. A car needs a length and an empty weight. There is no recommendation for Z, OO or G.',
+      },
+      {
+        heading: 'Service due',
+        text: 'A wrench marks a locomotive or car whose service log has work due. Open it, tap ⋯, then Service log to log the work as done.',
       },
     ],
   },

@@ -1,6 +1,8 @@
+import { sql, type SqlBool } from 'kysely';
 import { getRecord, matchSearch, type PageRange } from '../database/readRecords';
 import type { Database } from '../database/tables';
 import { listPhotos, selectCoverThumbnail } from '../photos/ownedPhotos';
+import { matchDueService } from '../serviceLog/dueService';
 import { HAS_SHARED_ADDRESS } from './addresses';
 import { requiresLongAddress, type Availability, type LocomotiveInput } from './schema';
 
@@ -12,6 +14,8 @@ export interface LocomotiveFilter {
   availability?: Availability;
   hasSharedAddress?: boolean;
   sort?: LocomotiveSort;
+  /** The calendar date for `hasDueService`, which is false without it. */
+  today?: string;
 }
 
 const SORT_ORDERS = {
@@ -26,6 +30,9 @@ export type LocomotiveListRow = Awaited<ReturnType<typeof listLocomotives>>[numb
 
 export function listLocomotives(database: Database, filter: LocomotiveFilter, page: PageRange) {
   const [sortColumn, sortDirection] = SORT_ORDERS[filter.sort ?? 'road'];
+  const hasDueService = filter.today
+    ? matchDueService('loco', 'Locomotive.id', filter.today)
+    : sql<SqlBool>`false`;
   let query = database
     .selectFrom('Locomotive')
     .select([
@@ -39,6 +46,7 @@ export function listLocomotives(database: Database, filter: LocomotiveFilter, pa
       'hasSound',
       'availability',
       selectCoverThumbnail('loco', 'Locomotive.id'),
+      hasDueService.as('hasDueService'),
     ])
     .where(matchSearch(filter.search ?? '', 'searchText'));
   if (filter.availability) query = query.where('availability', '=', filter.availability);

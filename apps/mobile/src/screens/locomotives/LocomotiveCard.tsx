@@ -44,6 +44,14 @@ export const LocomotiveCard = memo(function LocomotiveCard({
             </View>
           )}
         </Row>
+        {locomotive.hasDueService ? (
+          <Row gap="xs">
+            <Icon name="wrench" size={14} color="cautionText" />
+            <AppText variant="label" color="cautionText">
+              Service due
+            </AppText>
+          </Row>
+        ) : null}
         {isNarrow && <Row style={styles.stackedBadge}>{badge}</Row>}
       </Fill>
       {!isNarrow && badge}

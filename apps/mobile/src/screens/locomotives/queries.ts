@@ -4,10 +4,12 @@ import {
   type LocomotiveFilter,
 } from '@yardbook/core/locomotives/queries';
 import { useDatabaseQuery, usePagedQuery } from '../../data/queries';
+import { useToday } from '../../data/useToday';
 
 export function useLocomotivesQuery(filter: LocomotiveFilter) {
-  return usePagedQuery(['locomotives', filter], (database, page) =>
-    listLocomotives(database, filter, page),
+  const today = useToday();
+  return usePagedQuery(['locomotives', filter, today], (database, page) =>
+    listLocomotives(database, { ...filter, today }, page),
   );
 }
 
