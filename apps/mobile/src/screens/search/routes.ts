@@ -1,10 +1,13 @@
 import type { ScreenMap } from '../../navigation/screenMap';
-import { PendingScreen } from '../PendingScreen';
+import { SearchGroupScreen, type SearchGroupParams } from './SearchGroupScreen';
+import { SearchScreen } from './SearchScreen';
 
 export type SearchRoutes = {
   Search: undefined;
+  SearchGroup: SearchGroupParams;
 };
 
 export const SEARCH_SCREENS: ScreenMap<SearchRoutes> = {
-  Search: PendingScreen,
+  Search: SearchScreen,
+  SearchGroup: SearchGroupScreen,
 };
