@@ -3,6 +3,7 @@ import { getLocale } from '@yardbook/mobile/src/platform/locale';
 import { settingsStore } from '@yardbook/mobile/src/platform/settingsStore';
 import { openSqlDriver } from '@yardbook/mobile/src/platform/sqlDriver';
 import type { Services } from '@yardbook/mobile/src/services/types';
+import { readAssetBase64 } from './assets';
 import { DatePicker } from './DatePicker';
 import { browserDocumentPicker, browserImagePicker, browserSharing } from './fileDialogs';
 import { browserFileStore } from './fileStore';
@@ -26,6 +27,7 @@ export const browserServices: Services = {
   documentPicker: browserDocumentPicker,
   sharing: browserSharing,
   printer: browserPrinter,
+  readAssetBase64,
   links: {
     openUrl(url) {
       window.open(url, '_blank', 'noopener');

@@ -37,6 +37,7 @@ function createDeviceMocks({ files }: CoreContext) {
       ),
       printPdf: jest.fn().mockResolvedValue(undefined),
     },
+    readAssetBase64: jest.fn().mockResolvedValue(''),
     links: {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),

@@ -4,6 +4,7 @@ import { hide } from 'expo-splash-screen';
 import { Appearance, Platform } from 'react-native';
 import type { Services } from '../services/types';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { readAssetBase64 } from './assets';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { playHaptic } from './haptics';
@@ -32,6 +33,7 @@ export const phoneServices: Services = {
   documentPicker,
   sharing,
   printer,
+  readAssetBase64,
   links,
   playHaptic,
   keepScreenAwake,

@@ -85,6 +85,8 @@ export interface Services {
   documentPicker: DocumentPicker;
   sharing: Sharing;
   printer: Printer;
+  /** Reads a file that ships with the app. `assetModule` is the value of its import. */
+  readAssetBase64: (assetModule: number) => Promise<string>;
   links: { openUrl(url: string): Promise<void>; openSystemSettings(): Promise<void> };
   playHaptic: (kind: 'success' | 'selection') => void;
   /** Keeps the screen on until the returned function is called. */
