@@ -19,6 +19,8 @@ async function openNewJob(page: Page) {
 
 async function openActiveJobEditor(page: Page) {
   await openJob(page, 'Mill Creek Turn');
+  await page.getByText(/steps done/).waitFor();
+  await clickButton(page, 'More actions');
   await clickButton(page, 'Edit job');
 }
 
@@ -26,10 +28,6 @@ async function enterLongTexts(page: Page) {
   await openJob(page, 'Yard Switcher');
   await fillField(page, 'Job name', LONG_NAME);
   await fillField(page, 'Step 1', LONG_STEP);
-}
-
-function scrollToButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).scrollIntoViewIfNeeded();
 }
 
 const listScenes = [
@@ -70,7 +68,7 @@ const editorScenes = [
   createScene('editor-ready', 'sample', 'Start session', (page) => openJob(page, 'Coal Drag')),
   createScene('editor-steps', 'sample', 'Add step', async (page) => {
     await enterLongTexts(page);
-    await scrollToButton(page, 'Add step');
+    await page.getByRole('button', { name: 'Add step' }).scrollIntoViewIfNeeded();
   }),
   createScene('editor-step-menu', 'sample', 'Delete step', async (page) => {
     await openJob(page, 'Coal Drag');
@@ -104,9 +102,9 @@ const editorScenes = [
 
 const sessionScenes = [
   createScene('session', 'sample', /steps done/, (page) => openJob(page, 'Mill Creek Turn')),
-  createScene('session-locomotives', 'sample', 'Stop session', async (page) => {
+  createScene('session-locomotives', 'sample', 'Address', async (page) => {
     await openJob(page, 'Mill Creek Turn');
-    await scrollToButton(page, 'Stop session');
+    await page.getByText('UP 1004', { exact: true }).last().scrollIntoViewIfNeeded();
   }),
   createScene('session-long-name', 'sample', /steps done/, async (page) => {
     await enterLongTexts(page);

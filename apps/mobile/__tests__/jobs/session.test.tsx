@@ -111,7 +111,7 @@ test('a stopped job starts again with no completed steps', async () => {
   const { openJob } = await createJobApp(ACTIVE_JOB);
   await openJob();
   await pressControl('checkbox', /Couple/);
-  await pressButton('Stop session');
+  await pressMenuAction('Stop session');
   await pressButton('Stop and clear');
   await screen.findByText('0 active · 1 ready');
   await screen.findByText('2 steps');
@@ -126,7 +126,8 @@ test('a stopped job starts again with no completed steps', async () => {
 test('deleting the job in the editor also closes its session', async () => {
   const { openJob } = await createJobApp(ACTIVE_JOB);
   await openJob();
-  await pressButton('Edit job');
+  await screen.findByText('0 of 2 steps done');
+  await pressMenuAction('Edit job');
   await screen.findByLabelText('Job name');
 
   await pressMenuAction('Delete');

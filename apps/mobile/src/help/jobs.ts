@@ -64,7 +64,7 @@ export const JOBS_HELP: HelpPages<JobsRoutes & { Jobs: undefined }> = {
       },
       {
         heading: 'Finish or stop',
-        text: 'Complete marks the job Done, and asks first if steps are left. “Stop session”, at the bottom, puts the job back to Ready and clears its check marks. “Edit job” keeps them.',
+        text: 'Complete marks the job Done, and asks first if steps are left. Under the ⋯ button beside it, “Stop session” puts the job back to Ready and clears its check marks. “Edit job” keeps them.',
       },
     ],
   },

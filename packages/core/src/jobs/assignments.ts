@@ -1,20 +1,12 @@
 import type { Database } from '../database/tables';
-import { selectIds } from './queries';
+import { ASSIGNED_LOCOMOTIVE_COLUMNS, selectIds } from './queries';
 
 export type AssignedLocomotive = Awaited<ReturnType<typeof listLocomotivesByIds>>[number];
 
 export function listLocomotivesByIds(database: Database, ids: readonly string[]) {
   return database
     .selectFrom('Locomotive')
-    .select([
-      'id',
-      'roadName',
-      'roadNumber',
-      'model',
-      'availability',
-      'dccAddress',
-      'isLongAddress',
-    ])
+    .select(ASSIGNED_LOCOMOTIVE_COLUMNS)
     .where('id', 'in', selectIds(ids))
     .orderBy('sortKey')
     .orderBy('id')

@@ -12,6 +12,16 @@ export interface JobFilter {
   status?: JobStatus;
 }
 
+export const ASSIGNED_LOCOMOTIVE_COLUMNS = [
+  'id',
+  'roadName',
+  'roadNumber',
+  'model',
+  'availability',
+  'dccAddress',
+  'isLongAddress',
+] as const;
+
 /** A subquery for `in` that binds one parameter, whatever the length of `ids`. */
 export function selectIds(ids: readonly string[]) {
   return sql<string>`(select value from json_each(${JSON.stringify(ids)}))`;
@@ -45,16 +55,7 @@ function listJobLocomotives(database: Database, jobIds: readonly string[]) {
   return database
     .selectFrom('JobLoco')
     .innerJoin('Locomotive', 'Locomotive.id', 'JobLoco.locomotiveId')
-    .select([
-      'jobId',
-      'id',
-      'roadName',
-      'roadNumber',
-      'model',
-      'availability',
-      'dccAddress',
-      'isLongAddress',
-    ])
+    .select(['jobId', ...ASSIGNED_LOCOMOTIVE_COLUMNS])
     .where('jobId', 'in', selectIds(jobIds))
     .orderBy('sortKey')
     .orderBy('id')

@@ -5,13 +5,15 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/screenMap';
 import { useServices } from '../../services/ServicesContext';
+import type { SheetAction } from '../../ui/ActionSheet';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ListGroup } from '../../ui/ListGroup';
-import { ListItem } from '../../ui/ListItem';
+import { OverflowMenu } from '../../ui/OverflowMenu';
 import { RoundButton } from '../../ui/RoundButton';
 import { ScreenFooter } from '../../ui/ScreenFooter';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { Fill, Row } from '../../ui/Stack';
 import { SessionLocomotiveCard } from './SessionLocomotiveCard';
 import { SessionStep, type StepState } from './SessionStep';
 import { SessionSummary } from './SessionSummary';
@@ -27,6 +29,14 @@ function Session({ job, onStepChange }: SessionProps) {
   const navigation = useNavigation();
   const { requestComplete, requestStop } = useSessionActions();
   const currentStep = job.steps.find((step) => step.completedAt === null);
+  const menuActions: SheetAction[] = [
+    {
+      label: 'Edit job',
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('JobEditor', { id: job.id }),
+    },
+    { label: 'Stop session', icon: 'stop-circle-outline', onPress: () => requestStop(job.id) },
+  ];
 
   function getStepState(step: JobDetail['steps'][number]): StepState {
     if (step.completedAt !== null) return 'completed';
@@ -52,22 +62,14 @@ function Session({ job, onStepChange }: SessionProps) {
         {job.locomotives.map((locomotive) => (
           <SessionLocomotiveCard key={locomotive.id} locomotive={locomotive} />
         ))}
-        <ListGroup>
-          <ListItem
-            title="Edit job"
-            icon="pencil-outline"
-            onPress={() => navigation.navigate('JobEditor', { id: job.id })}
-          />
-          <ListItem
-            title="Stop session"
-            icon="stop-circle-outline"
-            trailing={null}
-            onPress={() => requestStop(job.id)}
-          />
-        </ListGroup>
       </ScrollContent>
       <ScreenFooter>
-        <Button label="Complete" onPress={() => requestComplete(job.id)} />
+        <Row>
+          <OverflowMenu title={job.name} actions={menuActions} />
+          <Fill>
+            <Button label="Complete" onPress={() => requestComplete(job.id)} />
+          </Fill>
+        </Row>
       </ScreenFooter>
     </>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Database } from '@yardbook/core/database/tables';
 import { getLayout, getLayoutTotals, listLocationSummaries } from '@yardbook/core/layout/queries';
-import { SectionList, StyleSheet } from 'react-native';
+import { ScrollView, SectionList, StyleSheet } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useDatabaseQuery } from '../../data/queries';
@@ -39,7 +39,7 @@ export function LayoutScreen() {
       <QueryView query={overviewQuery}>
         {({ layout, totals, locations }) =>
           locations.length === 0 ? (
-            <>
+            <ScrollView contentContainerStyle={styles.emptyContent}>
               <ContentColumn>
                 <LayoutCard layout={layout} />
               </ContentColumn>
@@ -51,7 +51,7 @@ export function LayoutScreen() {
                   onPress={() => navigation.navigate('Import', { target: 'locations' })}
                 />
               </EmptyView>
-            </>
+            </ScrollView>
           ) : (
             <SectionList
               sections={[{ data: locations }]}
@@ -79,5 +79,6 @@ export function LayoutScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
+  emptyContent: { flexGrow: 1 },
   card: { paddingBottom: spacing.sm },
 });
