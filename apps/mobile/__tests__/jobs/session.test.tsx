@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getJobDetail } from '@yardbook/core/jobs/queries';
-import { sql } from 'kysely';
 import { pressButton, pressControl, pressMenuAction, pressText } from '../support/actions';
 import { insertJob } from '../support/testApp';
 import { createJobApp } from './support';
@@ -72,10 +71,10 @@ test('completing a step advances the current step and the progress', async () =>
 });
 
 test('a step whose write fails shows an error and is unchecked again', async () => {
-  const { context, openJob } = await createJobApp(ACTIVE_JOB);
+  const { sqlDriver, openJob } = await createJobApp(ACTIVE_JOB);
   await openJob();
   await screen.findByText('0 of 2 steps done');
-  await sql`pragma query_only = on`.execute(context.database);
+  await sqlDriver.runStatement('PRAGMA query_only = ON', []);
 
   await pressControl('checkbox', /Couple/);
   await screen.findByText('Step not saved');

@@ -50,8 +50,6 @@ export const jobInputSchema = editableJobSchema.extend({
 
 export type JobStatus = (typeof JOB_STATUSES)[number];
 export type Job = z.infer<typeof jobSchema>;
-export type JobStep = z.infer<typeof jobStepSchema>;
-export type JobLoco = z.infer<typeof jobLocoSchema>;
 export type JobInput = z.infer<typeof jobInputSchema>;
 
 export function createBlankJob(): JobInput {

@@ -50,10 +50,8 @@ export const locationSchema = locationInputSchema.extend({
 export const trackSchema = trackInputSchema.extend({ id: idSchema, locationId: idSchema });
 export const fixtureSchema = fixtureInputSchema.extend({ id: idSchema, locationId: idSchema });
 
-export type Layout = z.infer<typeof layoutSchema>;
 export type Location = z.infer<typeof locationSchema>;
 export type Track = z.infer<typeof trackSchema>;
-export type Fixture = z.infer<typeof fixtureSchema>;
 export type FixtureKind = (typeof FIXTURE_KINDS)[number];
 export type LayoutInput = z.infer<typeof layoutInputSchema>;
 export type LocationInput = z.infer<typeof locationInputSchema>;

@@ -1,5 +1,5 @@
 import type { JobInput } from '@yardbook/core/jobs/schema';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -16,7 +16,11 @@ import { listMoveActions } from './moveActions';
 import { StepRow } from './StepRow';
 
 /** `scrollRef` is the enclosing scroll view, which scrolls while a step is dragged to its edge. */
-export function StepsField({ scrollRef }: { scrollRef: AnimatedRef<KeyboardAwareScrollViewRef> }) {
+export const StepsField = memo(function StepsField({
+  scrollRef,
+}: {
+  scrollRef: AnimatedRef<KeyboardAwareScrollViewRef>;
+}) {
   const { createId, playHaptic } = useServices();
   const { openSheet, sheetProps } = useSheet();
   const { fields, insert, move, remove } = useFieldArray<JobInput, 'steps', 'fieldKey'>({
@@ -94,4 +98,4 @@ export function StepsField({ scrollRef }: { scrollRef: AnimatedRef<KeyboardAware
       />
     </Column>
   );
-}
+});
