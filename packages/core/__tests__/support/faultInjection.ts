@@ -5,8 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { CoreContext } from '../../src/context';
-import { deleteUnreferencedFiles, listMediaPaths } from '../../src/files/cleanup';
-import { TEMPORARY_DIRECTORY } from '../../src/files/paths';
+import { cleanUpStorage } from '../../src/files/startupCleanup';
 import { createTemporaryDirectory, TEST_NOW } from './testContext';
 
 // A "device" here is a document directory that also holds the SQLite file.
@@ -74,8 +73,7 @@ async function launchDevice<T>(
     getNow: () => TEST_NOW,
   };
   try {
-    await files.deleteDirectory(TEMPORARY_DIRECTORY);
-    await deleteUnreferencedFiles(context, await listMediaPaths(context));
+    await cleanUpStorage(context);
     return await operation(context, (hook) => (callHook = hook));
   } finally {
     await context.database.destroy();
