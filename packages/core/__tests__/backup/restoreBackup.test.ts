@@ -4,6 +4,8 @@ import { eraseAllData } from '../../src/backup/eraseData';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { listStoredBackups } from '../../src/backup/storedBackups';
 import { InsufficientStorageError, OperationCancelledError } from '../../src/errors';
+import { deferFileWrites } from '../../src/files/deferFileWrites';
+import { cleanUpStorage } from '../../src/files/startupCleanup';
 import { getSystemPath } from '../support/archives';
 import { TEST_PREFERENCES } from '../support/fullCollection';
 import { readStoredData } from '../support/storedData';
@@ -101,6 +103,19 @@ describe('a file of the same name', () => {
     const { files } = await readStoredData(context);
     expect(files[fileUri]).toBe(data.files[photo.fileUri]);
     expect(files[photo.fileUri]).toBeUndefined();
+  });
+
+  test('returns when the clean-up deletes an unreferenced copy during the restore', async () => {
+    const { backupBytes, data, pdfPath, ...source } = await createBackedUpDevice();
+    const context = await createTestContext();
+    await context.files.writeBytes('picked', backupBytes);
+    await context.files.writeBytes(pdfPath, await source.context.files.readBytes(pdfPath));
+    let cleanup: Promise<void> | undefined;
+    const deferredContext = deferFileWrites(context, () => (cleanup ??= cleanUpStorage(context)));
+
+    await restoreBackup(deferredContext, 'picked', TEST_PREFERENCES);
+
+    expect(await readStoredData(context)).toEqual(data);
   });
 
   test('is kept when it is missing only from the backup', async () => {

@@ -1,4 +1,5 @@
 import type { CoreContext } from '../context';
+import { listReferencedPaths } from '../files/cleanup';
 import { assertFreeSpace } from '../files/freeSpace';
 import { PDF_DIRECTORY, PHOTO_DIRECTORY } from '../files/paths';
 import { scaleProgress, type ProgressReporter } from '../progress';
@@ -13,7 +14,7 @@ const ESTIMATED_BYTES_PER_ROW = 1000;
 
 export interface StagedFile extends BackupFile {
   stagingPath: string;
-  /** No file has this path yet, so moving there cannot alter the current data. */
+  /** No file of the current data has this path, so moving there cannot alter it. */
   targetPath: string;
 }
 
@@ -39,9 +40,13 @@ export async function stageFiles(
   directory: string,
   reportProgress: ProgressReporter,
 ): Promise<StagedFile[]> {
+  const referencedPaths = await listReferencedPaths(context.database);
   const stagedFiles = new Map<string, StagedFile>();
   await processFiles(manifest.files, scaleProgress(reportProgress, 0, 0.2), async (file) => {
-    const targetPath = await chooseTargetPath(context, file);
+    // An unreferenced file is never reused, because the launch's clean-up may yet delete it.
+    const targetPath = referencedPaths.has(file.path)
+      ? await chooseTargetPath(context, file)
+      : file.path;
     const stagingPath = `${directory}/${stagedFiles.size}`;
     if (targetPath !== null) stagedFiles.set(file.path, { ...file, stagingPath, targetPath });
   });
