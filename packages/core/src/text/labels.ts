@@ -51,13 +51,19 @@ export function formatControl({
   return dccAddress === null ? 'DC' : `DCC ${formatDccAddress(dccAddress, isLongAddress)}`;
 }
 
+/** Prefixes `text` with `label`, unless the user has already typed that word. */
+function addLabel(label: string, text: string | null): string | null {
+  if (!text) return null;
+  return text.toLowerCase().includes(label.toLowerCase()) ? text : `${label} ${text}`;
+}
+
 export function formatLocomotiveStorage({
   storageLocation,
   storageBox,
   storageShelf,
 }: Pick<Locomotive, 'storageLocation' | 'storageBox' | 'storageShelf'>): string {
   return joinParts(
-    [storageLocation, storageBox && `Box ${storageBox}`, storageShelf && `Shelf ${storageShelf}`],
+    [storageLocation, addLabel('Box', storageBox), addLabel('Shelf', storageShelf)],
     ', ',
   );
 }
