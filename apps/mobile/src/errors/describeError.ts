@@ -8,7 +8,6 @@ import {
 import { BYTES_PER_MEGABYTE } from '@yardbook/core/limits';
 import { ZodError } from 'zod';
 import { describeBackupError } from './backup';
-import { describeCarsError } from './cars';
 import { describeImportError } from './import';
 import { describeInventoryError } from './inventory';
 import { formatNameList } from './nameList';
@@ -53,7 +52,6 @@ export function describeError(error: unknown): string {
     describePhotosError(error) ??
     describeOperationsError(error) ??
     describeInventoryError(error) ??
-    describeCarsError(error) ??
     describeReportsError(error) ??
     describeCommonError(error) ??
     'Something went wrong. Your saved records have not changed. If it keeps happening, close and reopen Yardbook.'

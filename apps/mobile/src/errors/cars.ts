@@ -1,3 +1,0 @@
-export function describeCarsError(_error: unknown): string | undefined {
-  return undefined;
-}
