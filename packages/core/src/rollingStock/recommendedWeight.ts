@@ -50,7 +50,7 @@ export function matchUnderweight(standard: WeightStandard | null) {
   return sql<SqlBool>`${buildExcessOunces(standard)} < 0`;
 }
 
-export type CarMeasurements = Pick<Car, 'emptyWeight' | 'weightUnit' | 'lengthScaleFeet'>;
+type CarMeasurements = Pick<Car, 'emptyWeight' | 'weightUnit' | 'lengthScaleFeet'>;
 
 /** Compares unsaved measurements with the standard. Returns null when no recommendation exists. */
 export async function assessCarWeight(

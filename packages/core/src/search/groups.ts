@@ -3,6 +3,7 @@ import { matchSearch, type PageRange } from '../database/readRecords';
 import type { Database } from '../database/tables';
 import { selectItems } from '../inventory/queries';
 import { selectCoverThumbnail } from '../photos/ownedPhotos';
+import { formatShortUrl } from '../references/webUrl';
 import { joinParts } from '../text/joinParts';
 import {
   AVAILABILITY_LABELS,
@@ -161,7 +162,7 @@ const references = defineGroup(
   ({ id, title, type, url, fileUri }) => ({
     id,
     title,
-    detail: joinParts([type, fileUri === null ? url : 'PDF']),
+    detail: joinParts([type, fileUri === null ? formatShortUrl(url ?? '') : 'PDF']),
     hasPdf: fileUri !== null,
   }),
 );
