@@ -132,7 +132,7 @@ export function readOperationsProXml(xmlDocument: XmlElement): SourceTable | nul
     target: 'locations',
     ...createEntryTable(entries, LOCATION_COLUMNS),
     notices: [
-      'OperationsPro has no turnout counts, so each track starts with 0. Schedules and car restrictions are not imported.',
+      'It has no turnout counts, so each track starts with 0. Schedules and car restrictions are not imported.',
     ],
   };
 }

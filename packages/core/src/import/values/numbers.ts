@@ -1,7 +1,7 @@
 export type DecimalSeparator = '.' | ',';
 
 /** The value under each decimal separator; null where the text is invalid under that separator. */
-export interface NumberReadings {
+interface NumberReadings {
   withPoint: number | null;
   withComma: number | null;
 }
@@ -66,7 +66,7 @@ export function selectReading(
   return separator === '.' ? readings.withPoint : readings.withComma;
 }
 
-export interface SeparatorAnalysis {
+interface SeparatorAnalysis {
   /** Null when the column has no evidence, or evidence for both separators. */
   separator: DecimalSeparator | null;
   /** The first text whose value depends on the separator. */

@@ -7,7 +7,7 @@ const YEAR_LAST = new RegExp(`^(?:${DAY_OR_MONTH}${SEPARATOR}){1,2}(\\d{4})$`, '
 const YEAR_FIRST = /^(\d{4})(?:[-/.]\d{1,2}){1,2}(?:[T ][\d:.]+Z?)?$/;
 const TWO_DIGIT_YEAR = new RegExp(`^(?:${MONTH}[-/ ])?(\\d{2})$`, 'i');
 
-export interface ParsedYear {
+interface ParsedYear {
   year: number;
   /** A car's side is stenciled "11-18" for November 1918. */
   isCenturyAssumed: boolean;
