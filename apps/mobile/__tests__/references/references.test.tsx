@@ -6,7 +6,7 @@ import { createTestApp, insertRecord } from '../support/testApp';
 
 type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
-const EMPTY_PROMPT = 'Keep manuals, diagrams and links here';
+const EMPTY_PROMPT = 'Add a manual or a link';
 
 async function openReferences({ launchApp }: TestApp) {
   await launchApp();

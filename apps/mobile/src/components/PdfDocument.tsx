@@ -79,7 +79,13 @@ export function PdfDocument(props: PdfDocumentProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  document: { flex: 1, overflow: 'hidden', backgroundColor: colors.outline },
+  document: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.outline,
+  },
   pageIndicator: {
     position: 'absolute',
     bottom: spacing.lg,

@@ -30,9 +30,9 @@ function SourceButton({ icon, label, onPress }: SourceButtonProps) {
 }
 
 function getHint(photoCount: number): string {
-  if (photoCount === 0) return 'No photos yet. The first one becomes the cover shown in lists.';
+  if (photoCount === 0) return 'No photos yet. The first one becomes the cover.';
   if (photoCount === 1) return 'Tap the photo to view, turn or delete it.';
-  return 'Tap a photo to view, turn or delete it. Hold and drag to reorder.';
+  return 'Tap to view, turn or delete. Hold and drag to reorder.';
 }
 
 /** Edits `photos` in the enclosing FormProvider. The editor must also call useEditorPhotos. */

@@ -13,7 +13,7 @@ interface ImageSource {
   byteCount: number | null;
 }
 
-export interface IntakeResult {
+interface IntakeResult {
   photos: PhotoDraft[];
   /** One for each source that could not be stored. */
   errors: unknown[];

@@ -3,7 +3,7 @@ import type { Database } from '../database/tables';
 import { RecordNotFoundError } from '../errors';
 import type { Reference, ReferenceInput, ReferenceType } from './schema';
 
-export interface ReferenceFilter {
+interface ReferenceFilter {
   search?: string;
   type?: ReferenceType;
 }

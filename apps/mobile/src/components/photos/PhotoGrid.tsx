@@ -12,6 +12,7 @@ import { Thumbnail } from '../Thumbnail';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_WIDTH = 150;
+const TILE_ASPECT_RATIO = 4 / 3;
 const TILE_GAP = spacing.sm;
 
 function useGridLayout() {
@@ -19,7 +20,7 @@ function useGridLayout() {
   const { paddingHorizontal } = useContentPadding();
   const gridWidth = useWindowDimensions().width - left - right - 2 * paddingHorizontal;
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(gridWidth / MAX_TILE_WIDTH));
-  return { columnCount, tileSize: (gridWidth - TILE_GAP * (columnCount - 1)) / columnCount };
+  return { columnCount, tileWidth: (gridWidth - TILE_GAP * (columnCount - 1)) / columnCount };
 }
 
 interface PhotoGridProps {
@@ -32,7 +33,7 @@ interface PhotoGridProps {
 export function PhotoGrid({ photos, onOpen, onReorder }: PhotoGridProps) {
   const styles = useStyles();
   const { playHaptic } = useServices();
-  const { columnCount, tileSize } = useGridLayout();
+  const { columnCount, tileWidth } = useGridLayout();
 
   function renderTile({ item: photo, index }: { item: PhotoDraft; index: number }) {
     const moveActions = [
@@ -49,7 +50,11 @@ export function PhotoGrid({ photos, onOpen, onReorder }: PhotoGridProps) {
           if (action) onReorder(movePhoto(photos, photo.id, action.targetIndex));
         }}
       >
-        <Thumbnail path={photo.thumbnailUri} width={tileSize} height={tileSize} />
+        <Thumbnail
+          path={photo.thumbnailUri}
+          width={tileWidth}
+          height={tileWidth / TILE_ASPECT_RATIO}
+        />
         {index === 0 && (
           <View style={styles.coverBadge}>
             <AppText variant="badge" color="onPrimary" allowFontScaling={false}>

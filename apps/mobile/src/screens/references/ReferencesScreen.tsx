@@ -75,7 +75,7 @@ export function ReferencesScreen() {
             hasReferences ? (
               <NoMatchesView onClearFilters={clearFilters} />
             ) : (
-              <EmptyView picture="bookshelf" title="Keep manuals, diagrams and links here">
+              <EmptyView picture="bookshelf" title="Add a manual or a link">
                 <Button label="Add PDF" onPress={() => void addPdf()} />
                 <Button label="Add link" variant="link" onPress={addLink} />
               </EmptyView>
