@@ -104,7 +104,7 @@ const sessionScenes = [
   createScene('session', 'sample', /steps done/, (page) => openJob(page, 'Mill Creek Turn')),
   createScene('session-locomotives', 'sample', 'Address', async (page) => {
     await openJob(page, 'Mill Creek Turn');
-    await page.getByText('UP 1004', { exact: true }).last().scrollIntoViewIfNeeded();
+    await page.getByText('Address', { exact: true }).nth(1).scrollIntoViewIfNeeded();
   }),
   createScene('session-long-name', 'sample', /steps done/, async (page) => {
     await enterLongTexts(page);
