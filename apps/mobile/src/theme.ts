@@ -66,7 +66,13 @@ export const darkTheme: Theme = { isDark: true, colors: darkColors };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { thumbnail: 8, card: 12, feature: 16, full: 999 } as const;
-export const sizes = { touchTarget: 44, control: 48, maxContentWidth: 720 } as const;
+export const sizes = {
+  touchTarget: 44,
+  control: 48,
+  maxContentWidth: 720,
+  /** How far beyond the viewport a list mounts rows. */
+  listDrawDistance: 200,
+} as const;
 
 export const PRESSED_STYLE = { opacity: 0.6 } as const;
 

@@ -2,13 +2,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QueryState } from '../data/queries';
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { useContentPadding } from '../ui/ContentColumn';
 import { GroupedRow } from '../ui/ListGroup';
 import { QueryView } from './QueryView';
-
-/** How far beyond the viewport rows are mounted, in points. */
-const DRAW_DISTANCE = 200;
 
 interface RecordListProps<Row> {
   query: QueryState<Row[]> & { loadNextPage?: () => void };
@@ -60,7 +57,7 @@ export function RecordList<Row extends { id: string }>({
               )
             }
             ListHeaderComponent={header}
-            drawDistance={DRAW_DISTANCE}
+            drawDistance={sizes.listDrawDistance}
             onEndReached={query.loadNextPage}
             onEndReachedThreshold={2}
             maintainVisibleContentPosition={{ disabled: true }}

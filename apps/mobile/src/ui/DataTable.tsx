@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { Animated, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook } from '../theme';
+import { createStylesHook, sizes } from '../theme';
 import { ColumnHeading } from './table/ColumnHeading';
 import {
   sizeColumns,
@@ -148,6 +148,7 @@ export function DataTable<Row extends { id: string }, Key extends string>({
               onPress={onRowPress}
             />
           )}
+          drawDistance={sizes.listDrawDistance}
           onEndReached={onEndReached}
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={{ disabled: true }}
