@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { openTab } from './support/actions';
-import { readPdfPages } from './support/pdfText';
+import { readPdfPages } from '../dev/node/pdfText';
 import { expect, openPreview, test } from './support/test';
 
 test('previews a filtered roster and shares the same PDF', async ({ page }) => {

@@ -17,7 +17,7 @@ import {
   insertTrack,
 } from '../../packages/core/__tests__/support/records';
 import { insertCategory, insertTask } from '../../packages/core/__tests__/support/workbenchRecords';
-import { readPdfPages } from './pdfText';
+import { readPdfPages } from '../../dev/node/pdfText';
 import { test } from './test';
 
 const POINTS_PER_INCH = 72;

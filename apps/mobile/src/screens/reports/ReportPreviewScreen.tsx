@@ -8,6 +8,7 @@ import { describeError } from '../../errors/describeError';
 import type { RouteProps } from '../../navigation/screenMap';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Divider } from '../../ui/Divider';
 import { EmptyView } from '../../ui/EmptyView';
 import { ErrorView } from '../../ui/ErrorView';
 import { ProgressIndicator } from '../../ui/ProgressIndicator';
@@ -88,6 +89,7 @@ function ReportPreview({ request }: { request: ReportRequest }) {
       subtitle={joinParts([formatter.formatCount(pdf.pageCount, 'page'), preferences.paperSize])}
       actions={<SaveToDirectoryButton path={pdf.path} />}
     >
+      <Divider />
       <PdfDocument
         path={pdf.path}
         renderFailureActions={() => (

@@ -1,3 +1,4 @@
+import { joinParts } from '../../text/joinParts';
 import { markup, type Html } from './html';
 import {
   createClampedLines,
@@ -5,6 +6,7 @@ import {
   createTruncatedLine,
   renderLines,
   sumHeights,
+  TEXT_STYLES,
 } from './lines';
 import { paginateTables } from './paginate';
 import type { Table } from './table';
@@ -49,19 +51,13 @@ function renderCardFaces({ title, subtitle, badge, tables, footnote }: Card, car
         createTruncatedLine(badge.value, 'heading', badgeWidth),
       ])}</div>`
     : '';
-  const footnoteLine = createTruncatedLine(footnote, 'caption', width);
-  const bodyHeight = height - 2 * padding - headerGap - sumHeights([...titleLines, footnoteLine]);
+  const bodyHeight =
+    height - 2 * padding - headerGap - sumHeights(titleLines) - TEXT_STYLES.caption.lineHeight;
   const bodies = [...paginateTables(tables, { width, height: bodyHeight })];
 
   return bodies.map((body, index) => {
-    const footer =
-      bodies.length === 1
-        ? footnoteLine
-        : createTruncatedLine(
-            `Card ${index + 1} of ${bodies.length} · ${footnote}`,
-            'caption',
-            width,
-          );
+    const position = bodies.length > 1 && `Card ${index + 1} of ${bodies.length}`;
+    const footer = createTruncatedLine(joinParts([position, footnote]), 'caption', width);
     return markup`<td class="cut"><div class="card" style="width:${width}px">${badgeHtml}${renderLines(titleLines)}<div class="frame" style="height:${bodyHeight}px">${body}</div>${footer.html}</div></td>`;
   });
 }

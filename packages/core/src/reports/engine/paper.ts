@@ -1,6 +1,6 @@
 import type { Preferences } from '../../preferences/schema';
 
-export type PaperSize = Preferences['paperSize'];
+type PaperSize = Preferences['paperSize'];
 
 /** In points, as expo-print takes them. */
 export const PAGE_SIZES: Record<PaperSize, { width: number; height: number }> = {

@@ -9,7 +9,7 @@ export interface Page {
   body: Html[];
 }
 
-export interface ReportDocument {
+interface ReportDocument {
   title: string;
   layoutName: string;
   date: string;

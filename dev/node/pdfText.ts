@@ -1,4 +1,4 @@
-export interface PdfPage {
+interface PdfPage {
   /** In points, rounded. */
   size: { width: number; height: number };
   /** With every run of white space as one space. */
