@@ -1,6 +1,6 @@
 import { markup, type Html } from './html';
 import { createTruncatedLine, TEXT_STYLES } from './lines';
-import { createRow, renderRow, ROW_STYLES, splitRow, type Row } from './rows';
+import { createCell, createRow, renderRow, ROW_STYLES, splitRow, type Row } from './rows';
 import { COLUMN_GAP, type Table, type TableLayout } from './table';
 import { truncateText } from './wrapText';
 
@@ -49,7 +49,7 @@ function createContinuationRow(name: string, table: TableLayout, frame: Frame): 
   const shortName = truncateText(name, width - CONTINUED_SUFFIX_WIDTH, TEXT_STYLES.strong);
   const lines = [createTruncatedLine(shortName + CONTINUED_SUFFIX, 'strong', width)];
   const columnSpan = table.columnWidths.length;
-  return createRow('continuation', [{ lines, columnSpan, align: 'left' }], {});
+  return createRow('continuation', [createCell(lines, columnSpan, 'left')], {});
 }
 
 function renderTable({ columnWidths, headingRow }: TableLayout, rows: readonly Row[]): Html {

@@ -19,6 +19,13 @@ export interface Cell {
   lines: readonly Line[];
   columnSpan: number;
   align: 'left' | 'right';
+  height: number;
+  html: Html;
+}
+
+export function createCell(lines: readonly Line[], columnSpan: number, align: Cell['align']): Cell {
+  const html = markup`<td class="${align}" colspan="${columnSpan}">${renderLines(lines)}</td>`;
+  return { lines, columnSpan, align, height: sumHeights(lines), html };
 }
 
 export interface Row {
@@ -40,7 +47,7 @@ export function createRow(
   cells: readonly Cell[],
   { keepsWithNext = false, continuedName }: Partial<Pick<Row, 'keepsWithNext' | 'continuedName'>>,
 ): Row {
-  const contentHeight = Math.max(...cells.map((cell) => sumHeights(cell.lines)));
+  const contentHeight = Math.max(...cells.map((cell) => cell.height));
   const height = getFrameHeight(style) + contentHeight;
   return { style, cells, height, keepsWithNext, continuedName };
 }
@@ -56,18 +63,14 @@ function countFittingLines(lines: readonly Line[], maxHeight: number): number {
 export function splitRow(row: Row, maxHeight: number): [Row, Row] {
   const firstCells: Cell[] = [];
   const remainingCells: Cell[] = [];
-  for (const cell of row.cells) {
-    const lineCount = countFittingLines(cell.lines, maxHeight - getFrameHeight(row.style));
-    firstCells.push({ ...cell, lines: cell.lines.slice(0, lineCount) });
-    remainingCells.push({ ...cell, lines: cell.lines.slice(lineCount) });
+  for (const { lines, columnSpan, align } of row.cells) {
+    const lineCount = countFittingLines(lines, maxHeight - getFrameHeight(row.style));
+    firstCells.push(createCell(lines.slice(0, lineCount), columnSpan, align));
+    remainingCells.push(createCell(lines.slice(lineCount), columnSpan, align));
   }
   return [createRow(row.style, firstCells, row), createRow(row.style, remainingCells, row)];
 }
 
-function renderCell({ lines, columnSpan, align }: Cell): Html {
-  return markup`<td class="${align}" colspan="${columnSpan}">${renderLines(lines)}</td>`;
-}
-
 export function renderRow({ style, cells }: Row): Html {
-  return markup`<tr class="${style}">${cells.map(renderCell)}</tr>`;
+  return markup`<tr class="${style}">${cells.map((cell) => cell.html)}</tr>`;
 }

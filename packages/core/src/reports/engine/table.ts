@@ -1,5 +1,5 @@
 import { createTextLines, type Line, type TextStyle } from './lines';
-import { createRow, type Cell, type Row, type RowStyle } from './rows';
+import { createCell, createRow, type Cell, type Row, type RowStyle } from './rows';
 
 export const COLUMN_GAP = 10;
 
@@ -63,22 +63,31 @@ function sizeColumns<T>(columns: readonly Column<T>[], tableWidth: number): Size
 }
 
 function createTextCell<T>(text: string, style: TextStyle, columns: readonly Column<T>[]): Cell {
-  return {
-    lines: createTextLines(text, style, sumWidths(columns) - COLUMN_GAP),
-    columnSpan: columns.length,
-    align: columns[0]?.align ?? 'left',
-  };
+  const lines = createTextLines(text, style, sumWidths(columns) - COLUMN_GAP);
+  return createCell(lines, columns.length, columns[0]?.align ?? 'left');
 }
 
-function createRecordCell<T>(column: SizedColumn<T>, record: T): Cell {
+/** Bounds the memory spent on a column of unique values, such as names. */
+const MAX_CACHED_CELL_COUNT = 1000;
+
+/** Most columns repeat a few values, so each distinct text is measured and rendered once. */
+function createCellFactory<T>(column: SizedColumn<T>): (record: T) => Cell {
+  const { getText, getDetail, getGraphic, style = 'body', align = 'left' } = column;
   const width = column.width - COLUMN_GAP;
-  const graphic = column.getGraphic?.(record);
-  const text = column.getText?.(record);
-  const detail = column.getDetail?.(record);
-  let lines = graphic ? [graphic] : [];
-  if (text) lines = createTextLines(text, column.style ?? 'body', width);
-  if (detail) lines = lines.concat(createTextLines(detail, 'caption', width));
-  return { lines, columnSpan: 1, align: column.align ?? 'left' };
+  const cellsByText = new Map<string, Cell>();
+  return (record) => {
+    const graphic = getGraphic?.(record);
+    if (graphic) return createCell([graphic], 1, align);
+    const text = getText?.(record) ?? '';
+    const detail = getDetail?.(record);
+    if (detail) {
+      const detailLines = createTextLines(detail, 'caption', width);
+      return createCell([...createTextLines(text, style, width), ...detailLines], 1, align);
+    }
+    const cell = cellsByText.get(text) ?? createCell(createTextLines(text, style, width), 1, align);
+    if (cellsByText.size < MAX_CACHED_CELL_COUNT) cellsByText.set(text, cell);
+    return cell;
+  };
 }
 
 function createTotalRow<T>(
@@ -97,6 +106,7 @@ function createTotalRow<T>(
 
 function* generateRows<T>(table: TableDefinition<T>, columns: readonly SizedColumn<T>[]) {
   const { groups, getNote, total, isCompact } = table;
+  const cellFactories = columns.map(createCellFactory);
   // The first text column names the record, and its note starts there.
   const nameIndex = columns.findIndex((column) => column.getText);
   const indentCells = columns
@@ -111,13 +121,14 @@ function* generateRows<T>(table: TableDefinition<T>, columns: readonly SizedColu
       yield createRow('group', [createTextCell(heading, 'subheading', columns)], {
         keepsWithNext: true,
       });
+    // A total never stands alone on a page.
+    const recordBeforeTotal = subtotal || precedesTotal ? records.at(-1) : undefined;
     for (const record of records) {
-      // A total never stands alone on a page.
-      const keepsWithNext = record === records.at(-1) && (subtotal !== undefined || precedesTotal);
+      const keepsWithNext = record === recordBeforeTotal;
       const note = getNote?.(record);
       yield createRow(
         isCompact ? 'compact' : 'record',
-        columns.map((column) => createRecordCell(column, record)),
+        cellFactories.map((createRecordCell) => createRecordCell(record)),
         { keepsWithNext: keepsWithNext || Boolean(note), continuedName: heading },
       );
       if (note)
