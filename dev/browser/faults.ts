@@ -86,6 +86,7 @@ export function addFaultInjection(services: Services): Services {
     files: {
       ...wrapMethods(files, {
         listFiles: 'fileRead',
+        listNames: 'fileRead',
         readBytes: 'fileRead',
         openReader: 'fileRead',
         writeBytes: 'fileWrite',

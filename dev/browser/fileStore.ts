@@ -74,6 +74,13 @@ async function listFiles(path: string): Promise<FileEntry[]> {
   return entries;
 }
 
+async function listNames(path: string): Promise<string[]> {
+  const directory = await catchNotFound(openDirectory(path, false));
+  const names: string[] = [];
+  for await (const name of directory?.keys() ?? []) names.push(name);
+  return names;
+}
+
 async function readBlobBytes(blob: Blob): Promise<Uint8Array> {
   return new Uint8Array(await blob.arrayBuffer());
 }
@@ -88,6 +95,7 @@ export const browserFileStore: FileStore = {
     `${location.origin}/${DOCUMENT_DIRECTORY}/${path.split('/').map(encodeURIComponent).join('/')}`,
   getFileSize: async (path) => (await catchNotFound(readFile(path)))?.size ?? null,
   listFiles,
+  listNames,
   readBytes: async (path) => readBlobBytes(await readFile(path)),
   writeBytes: (path, bytes) => writeFile(path, new Blob([bytes as Uint8Array<ArrayBuffer>])),
   async openReader(path) {

@@ -30,6 +30,8 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
           })),
       );
     },
+    listNames: async (directory) =>
+      existsSync(resolvePath(directory)) ? fs.readdir(resolvePath(directory)) : [],
     async readBytes(path) {
       const buffer = await fs.readFile(resolvePath(path));
       return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);

@@ -39,12 +39,16 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+function listNames(directoryPath: string): string[] {
+  const directory = new Directory(Paths.document, directoryPath);
+  // `info()` returns plain names; `list()` would construct every File in one blocking call.
+  return directory.exists ? (directory.info().files ?? []) : [];
+}
+
 async function listFiles(directoryPath: string): Promise<FileEntry[]> {
   const directory = new Directory(Paths.document, directoryPath);
-  if (!directory.exists) return [];
   const entries: FileEntry[] = [];
-  // `info()` returns plain names; `list()` would construct every File in one blocking call.
-  const nameChunks = splitIntoChunks(directory.info().files ?? [], LIST_CHUNK_FILE_COUNT);
+  const nameChunks = splitIntoChunks(listNames(directoryPath), LIST_CHUNK_FILE_COUNT);
   for (const [chunkIndex, names] of nameChunks.entries()) {
     if (chunkIndex > 0) await yieldToEventLoop();
     for (const name of names) {
@@ -110,6 +114,7 @@ export const fileStore: FileStore = {
       return file.exists ? file.size : null;
     }),
   listFiles,
+  listNames: (directory) => runAsync(() => listNames(directory)),
   readBytes: async (path) => resolveFile(path).bytes(),
   writeBytes,
   openReader: (path) => runAsync(() => openReader(path)),

@@ -47,7 +47,7 @@ export async function deleteUnreferencedFiles(
 export async function listMediaPaths({ files }: Pick<CoreContext, 'files'>): Promise<string[]> {
   const pathLists = await Promise.all(
     [PHOTO_DIRECTORY, PDF_DIRECTORY].map(async (directory) =>
-      (await files.listFiles(directory)).map(({ name }) => `${directory}/${name}`),
+      (await files.listNames(directory)).map((name) => `${directory}/${name}`),
     ),
   );
   return pathLists.flat();

@@ -26,6 +26,8 @@ export interface FileStore {
   getFileSize(path: string): Promise<number | null>;
   /** Lists the files directly inside `directory`; empty when it does not exist. */
   listFiles(directory: string): Promise<FileEntry[]>;
+  /** As `listFiles`, but much faster because it reads no sizes. Includes subdirectories. */
+  listNames(directory: string): Promise<string[]>;
   readBytes(path: string): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   openReader(path: string): Promise<FileReader>;
