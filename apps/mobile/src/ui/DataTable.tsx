@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, sizes } from '../theme';
 import { ColumnHeading } from './table/ColumnHeading';
 import {
+  countColumnsBefore,
   sizeColumns,
   sumColumnWidths,
   type SizedColumn,
@@ -13,6 +14,11 @@ import {
 } from './table/columns';
 import { PinnedCell } from './table/PinnedCell';
 import { TableRow, type RowDecoration } from './table/TableRow';
+
+/** How far beyond the viewport's right edge cells are first mounted, in points. */
+const CELL_DRAW_DISTANCE = 100;
+/** About a phone's viewport. FlashList otherwise lays out the first rows two at a time. */
+const LIST_OVERRIDES = { initialDrawBatchSize: 12 };
 
 export interface DataTableHandle<Key extends string> {
   scrollToColumn: (columnKey: Key) => void;
@@ -70,10 +76,19 @@ export function DataTable<Row extends { id: string }, Key extends string>({
   );
   const [pinnedColumn, ...scrollingColumns] = sizedColumns;
 
+  // Most cells start off screen, so they are mounted only after the first horizontal scroll.
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const mountedColumnCount = hasScrolled
+    ? sizedColumns.length
+    : countColumnsBefore(sizedColumns, viewportWidth + CELL_DRAW_DISTANCE);
+
   // The native driver moves the pinned cells in the scroll's own frame, as for sticky headers.
   const [scrollX] = useState(() => new Animated.Value(0));
   const [trackScroll] = useState(() =>
-    Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true }),
+    Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+      useNativeDriver: true,
+      listener: () => setHasScrolled(true),
+    }),
   );
 
   const scrollViewRef = useRef<ScrollView>(null);
@@ -143,12 +158,14 @@ export function DataTable<Row extends { id: string }, Key extends string>({
             <TableRow
               row={item}
               columns={sizedColumns}
+              mountedColumnCount={mountedColumnCount}
               scrollX={scrollX}
               getDecoration={getDecoration}
               onPress={onRowPress}
             />
           )}
           drawDistance={sizes.listDrawDistance}
+          overrideProps={LIST_OVERRIDES}
           onEndReached={onEndReached}
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -38,6 +38,8 @@ const TextCell = memo(function TextCell({ text, width, color, isNumeric }: TextC
 interface TableRowProps<Row> {
   row: Row;
   columns: readonly SizedColumn<Row, string>[];
+  /** Columns from this index on get no cell, but stay in the accessible name. */
+  mountedColumnCount: number;
   scrollX: Animated.Value;
   getDecoration: (row: Row) => RowDecoration;
   onPress: (row: Row) => void;
@@ -46,6 +48,7 @@ interface TableRowProps<Row> {
 function UnmemoizedTableRow<Row>({
   row,
   columns,
+  mountedColumnCount,
   scrollX,
   getDecoration,
   onPress,
@@ -78,7 +81,7 @@ function UnmemoizedTableRow<Row>({
             </AppText>
             {warning && <Icon name={warning.icon} size={16} color="cautionText" />}
           </PinnedCell>
-          {cells.map(({ column, text }) => (
+          {cells.slice(0, mountedColumnCount - 1).map(({ column, text }) => (
             <TextCell
               key={column.key}
               text={text}

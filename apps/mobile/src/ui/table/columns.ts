@@ -46,6 +46,12 @@ export function sizeColumns<Row, Key extends string>(
   });
 }
 
+/** Counts the columns whose left edge is before `offset`. */
+export function countColumnsBefore(columns: readonly { width: number }[], offset: number): number {
+  return columns.filter((_column, index) => sumColumnWidths(columns.slice(0, index)) < offset)
+    .length;
+}
+
 export function sumColumnWidths(columns: readonly { width: number }[]): number {
   return columns.reduce((totalWidth, column) => totalWidth + column.width, 0);
 }
