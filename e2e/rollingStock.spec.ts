@@ -37,6 +37,7 @@ test('keeps the first column pinned while the others scroll', async ({ page }) =
   await scrollCarTable(page, 2000, 0);
 
   await expect(locateHeading(page, 'Storage')).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByText('Train room').first()).toBeInViewport();
   await expect.poll(() => pinnedCell.boundingBox()).toEqual(expectedBox);
   expect((await getHeadingBox(page, 'Car')).x).toBe(0);
 });
@@ -80,7 +81,7 @@ test('scrolls to the NMRA column for the underweight filter', async ({ page }) =
   await openPreview(page, 'sample');
   await openCarTable(page);
 
-  await page.getByRole('radio', { name: 'Underweight' }).click();
+  await page.getByRole('checkbox', { name: 'Underweight' }).click();
 
   await expect(locateHeading(page, 'NMRA')).toBeInViewport({ ratio: 0.9 });
 });

@@ -35,11 +35,11 @@ export const scenes: Scene[] = [
   createScene('underweight-in-grams', 'sample', /g under$/, async (page) => {
     await openCarTable(page);
     await page.getByRole('radio', { name: 'g', exact: true }).click();
-    await page.getByRole('radio', { name: 'Underweight' }).click();
+    await page.getByRole('checkbox', { name: 'Underweight' }).click();
   }),
   createScene('service-due', 'usual', 'Service due', async (page) => {
     await openCarTable(page);
-    await page.getByRole('radio', { name: 'Service due' }).click();
+    await page.getByRole('checkbox', { name: 'Service due' }).click();
   }),
   createScene('sort', 'sample', 'Sort by', async (page) => {
     await openCarTable(page);

@@ -51,7 +51,7 @@ test('searches by load', async () => {
 test('filters to underweight cars', async () => {
   await openTable();
 
-  await pressControl('radio', 'Underweight');
+  await pressControl('checkbox', 'Underweight');
 
   await waitFor(() => expect(listCarNames()).toEqual(['ATSF 2']));
 });

@@ -108,7 +108,7 @@ describe('underweight cars', () => {
   test('are listed by the filter, in either unit', async () => {
     const { listNumbers } = await createRoster(CARS, 'HO');
 
-    expect(await listNumbers({ subset: 'underweight' })).toEqual(['1', '2']);
+    expect(await listNumbers({ isUnderweight: true })).toEqual(['1', '2']);
   });
 
   test('are counted', async () => {
@@ -123,7 +123,7 @@ describe('underweight cars', () => {
   test('do not exist in a scale without a standard', async () => {
     const { listNumbers } = await createRoster(CARS, 'Z');
 
-    expect(await listNumbers({ subset: 'underweight' })).toEqual([]);
+    expect(await listNumbers({ isUnderweight: true })).toEqual([]);
   });
 });
 

@@ -118,7 +118,7 @@ describe('due service', () => {
     await insertServiceEntry(context, { ...owner, nextDueDate: TODAY });
 
     expect(
-      await listCars(database, { today: TODAY, subset: 'dueService' }, FIRST_PAGE),
+      await listCars(database, { today: TODAY, hasDueService: true }, FIRST_PAGE),
     ).toMatchObject([{ id: owner.ownerId }]);
   });
 

@@ -28,13 +28,15 @@ export const CAR_COLUMN_KEYS = [
 ] as const;
 export type CarColumnKey = (typeof CAR_COLUMN_KEYS)[number];
 
-export type CarSubset = 'all' | 'underweight' | 'dueService';
+export interface CarFlags {
+  isUnderweight?: boolean;
+  hasDueService?: boolean;
+}
 
-export interface CarFilter {
+export interface CarFilter extends CarFlags {
   /** The calendar date against which service is due. */
   today: string;
   search?: string;
-  subset?: CarSubset;
   sort?: { columnKey: CarColumnKey; direction: 'asc' | 'desc' };
 }
 
@@ -87,8 +89,8 @@ export async function listCars(database: Database, filter: CarFilter, page: Page
       hasDueService.as('hasDueService'),
     ])
     .where(matchSearch(filter.search ?? '', 'searchText'));
-  if (filter.subset === 'underweight') query = query.where(matchUnderweight(standard));
-  if (filter.subset === 'dueService') query = query.where(hasDueService);
+  if (filter.isUnderweight) query = query.where(matchUnderweight(standard));
+  if (filter.hasDueService) query = query.where(hasDueService);
   for (const expression of listSortExpressions(columnKey, standard))
     query = query.orderBy(expression, (order) => order[direction]().nullsLast());
   const nameDirection = columnKey === 'car' ? direction : 'asc';

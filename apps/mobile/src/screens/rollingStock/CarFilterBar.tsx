@@ -1,4 +1,4 @@
-import type { CarCounts, CarSubset } from '@yardbook/core/rollingStock/queries';
+import type { CarCounts, CarFlags } from '@yardbook/core/rollingStock/queries';
 import { WEIGHT_UNITS, type WeightUnit } from '@yardbook/core/units';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useShowError } from '../../data/mutations';
@@ -15,19 +15,18 @@ const WEIGHT_UNIT_OPTIONS = createOptions(WEIGHT_UNITS);
 
 interface CarFilterBarProps {
   counts: CarCounts;
-  subset: CarSubset;
-  onSubsetChange: (subset: CarSubset) => void;
+  flags: CarFlags;
+  onToggleFlag: (name: keyof CarFlags) => void;
 }
 
-export function CarFilterBar({ counts, subset, onSubsetChange }: CarFilterBarProps) {
+export function CarFilterBar({ counts, flags, onToggleFlag }: CarFilterBarProps) {
   const { preferences, savePreferences } = usePreferences();
   const showError = useShowError();
   const chips = [
-    { value: 'all', label: 'All', isOffered: true },
-    { value: 'underweight', label: 'Underweight', isOffered: counts.hasWeightStandard },
-    { value: 'dueService', label: 'Service due', isOffered: counts.dueServiceCount > 0 },
+    { name: 'isUnderweight', label: 'Underweight', isOffered: counts.hasWeightStandard },
+    { name: 'hasDueService', label: 'Service due', isOffered: counts.dueServiceCount > 0 },
   ] as const;
-  const visibleChips = chips.filter(({ value, isOffered }) => isOffered || value === subset);
+  const visibleChips = chips.filter(({ name, isOffered }) => isOffered || flags[name]);
 
   function saveWeightUnit(weightUnit: WeightUnit) {
     savePreferences({ ...preferences, weightUnit }).catch((error: unknown) =>
@@ -37,7 +36,7 @@ export function CarFilterBar({ counts, subset, onSubsetChange }: CarFilterBarPro
 
   return (
     <Row>
-      {visibleChips.length > 1 ? (
+      {visibleChips.length > 0 ? (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -45,13 +44,13 @@ export function CarFilterBar({ counts, subset, onSubsetChange }: CarFilterBarPro
           style={styles.chipBar}
           contentContainerStyle={styles.chips}
         >
-          {visibleChips.map(({ value, label }) => (
+          {visibleChips.map(({ name, label }) => (
             <Chip
-              key={value}
-              role="radio"
+              key={name}
+              role="checkbox"
               label={label}
-              isSelected={value === subset}
-              onPress={() => onSubsetChange(value)}
+              isSelected={flags[name]}
+              onPress={() => onToggleFlag(name)}
             />
           ))}
         </ScrollView>

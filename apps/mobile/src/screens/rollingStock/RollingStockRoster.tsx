@@ -3,7 +3,7 @@ import {
   CAR_COLUMN_KEYS,
   type CarColumnKey,
   type CarListRow,
-  type CarSubset,
+  type CarFlags,
 } from '@yardbook/core/rollingStock/queries';
 import { joinParts } from '@yardbook/core/text/joinParts';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
@@ -42,9 +42,9 @@ export function RollingStockRoster({ segmentedControl }: { segmentedControl: Rea
   const formatter = useFormatter();
   const today = useToday();
   const [search, setSearch] = useState('');
-  const [subset, setSubset] = useState<CarSubset>('all');
+  const [flags, setFlags] = useState<CarFlags>({});
   const [sort, setSort] = useSetting('carSort', sortSchema, DEFAULT_SORT);
-  const filter = { today, search, subset, sort };
+  const filter = { today, search, ...flags, sort };
   const carsQuery = useCarsQuery(filter);
   const overviewQuery = useCarOverviewQuery(today);
   const widthMutation = useColumnWidthMutation();
@@ -64,9 +64,9 @@ export function RollingStockRoster({ segmentedControl }: { segmentedControl: Rea
     [navigation],
   );
 
-  function selectSubset(newSubset: CarSubset) {
-    setSubset(newSubset);
-    if (newSubset === 'underweight') tableRef.current?.scrollToColumn('excessWeight');
+  function toggleFlag(name: keyof CarFlags) {
+    setFlags({ ...flags, [name]: !flags[name] });
+    if (name === 'isUnderweight' && !flags[name]) tableRef.current?.scrollToColumn('excessWeight');
   }
 
   function selectSortColumn(columnKey: CarColumnKey) {
@@ -76,7 +76,7 @@ export function RollingStockRoster({ segmentedControl }: { segmentedControl: Rea
 
   function clearFilters() {
     setSearch('');
-    setSubset('all');
+    setFlags({});
   }
 
   function renderCars(cars: CarListRow[], columnWidths: Record<string, number>) {
@@ -146,7 +146,7 @@ export function RollingStockRoster({ segmentedControl }: { segmentedControl: Rea
                 onChange={selectSortColumn}
               />
             </SearchField>
-            <CarFilterBar counts={counts} subset={subset} onSubsetChange={selectSubset} />
+            <CarFilterBar counts={counts} flags={flags} onToggleFlag={toggleFlag} />
           </>
         )}
       </ContentColumn>
