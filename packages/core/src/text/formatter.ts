@@ -1,4 +1,3 @@
-import { parseCalendarDate } from '../calendarDate';
 import { BYTES_PER_MEGABYTE } from '../limits';
 import type { Preferences } from '../preferences/schema';
 import { convertToFeetAndInches, convertWeight, type WeightUnit } from '../units';
@@ -18,7 +17,8 @@ export function createFormatter(languageTag: string, preferences: Preferences) {
   });
   const currencyFormat = new Intl.NumberFormat(languageTag, { style: 'currency', currency });
   const dateOptions = { year: 'numeric', month: 'short', day: 'numeric' } as const;
-  const dateFormat = new Intl.DateTimeFormat(languageTag, dateOptions);
+  // A DateTimeFormat keeps the zone it was created in, and the phone's zone can change afterward.
+  const utcDateFormat = new Intl.DateTimeFormat(languageTag, { ...dateOptions, timeZone: 'UTC' });
   const dateTimeFormat = new Intl.DateTimeFormat(languageTag, {
     ...dateOptions,
     hour: 'numeric',
@@ -55,7 +55,7 @@ export function createFormatter(languageTag: string, preferences: Preferences) {
     },
 
     formatCalendarDate: (calendarDate: string) =>
-      dateFormat.format(parseCalendarDate(calendarDate)),
+      utcDateFormat.format(new Date(`${calendarDate}T00:00:00Z`)),
 
     formatTimestamp: (timestamp: string) => dateTimeFormat.format(new Date(timestamp)),
 
