@@ -1,6 +1,8 @@
-import type { Ref } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, type Ref } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -14,11 +16,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A Pressable that dims while pressed and is a button unless given another role. */
-export function Touchable({ style, role = 'button', ...pressableProps }: TouchableProps) {
+export function Touchable({ style, role = 'button', onPress, ...pressableProps }: TouchableProps) {
+  // Undefined outside a route, as in a dialog.
+  const navigation = useContext(NavigationContext);
+
+  function handlePress(event: GestureResponderEvent) {
+    // A screen still receives touches after it has navigated. A second tap would then pop another
+    // screen, or change the `id` parameter of the editor that is opening.
+    if (navigation === undefined || navigation.isFocused()) onPress?.(event);
+  }
+
   return (
     <Pressable
       {...pressableProps}
       role={role}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
     />
   );
