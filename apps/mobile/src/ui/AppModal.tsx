@@ -7,13 +7,33 @@ export interface AppModalProps {
   isOpen: boolean;
   /** The user asked to close it. */
   onClose: () => void;
-  /** It has left the screen. iOS cannot present a dialog or picker any earlier. */
+  /** It is on the screen. Android shows no keyboard for a field that is focused any earlier. */
+  onShown?: () => void;
+  /** It has left the screen. iOS cannot present a sheet or a picker any earlier. */
   onDismissed?: () => void;
   children: ReactNode;
 }
 
-export function AppModal({ title, isOpen, onClose, onDismissed, children }: AppModalProps) {
+export function Scrim({ onPress }: { onPress: () => void }) {
   const { colors } = useTheme();
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={onPress}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    />
+  );
+}
+
+export function AppModal({
+  title,
+  isOpen,
+  onClose,
+  onShown,
+  onDismissed,
+  children,
+}: AppModalProps) {
   const wasOpen = useRef(isOpen);
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
 
@@ -33,14 +53,10 @@ export function AppModal({ title, isOpen, onClose, onDismissed, children }: AppM
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      onShow={onShown}
       onDismiss={onDismissed}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
+      <Scrim onPress={onClose} />
       {children}
     </Modal>
   );

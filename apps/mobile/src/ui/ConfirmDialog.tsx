@@ -1,4 +1,5 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useRequiredContext } from '../useRequiredContext';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
@@ -6,6 +7,9 @@ import { Button } from './Button';
 import { DialogCard } from './DialogCard';
 import { Column } from './Stack';
 import { useActionAfterDismissal } from './useSheet';
+import { WindowOverlay } from './WindowOverlay';
+
+const DialogLayer = Platform.OS === 'ios' ? WindowOverlay : AppModal;
 
 interface DialogRequest {
   title: string;
@@ -33,7 +37,7 @@ function ConfirmDialog({
   const closeDialog = () => setIsOpen(false);
   const { closeAndRun, onDismissed } = useActionAfterDismissal(closeDialog);
   return (
-    <AppModal
+    <DialogLayer
       title={title}
       isOpen={isOpen}
       onClose={closeDialog}
@@ -55,7 +59,7 @@ function ConfirmDialog({
           <Button label={cancelLabel} variant="secondary" onPress={closeDialog} />
         </Column>
       </DialogCard>
-    </AppModal>
+    </DialogLayer>
   );
 }
 
