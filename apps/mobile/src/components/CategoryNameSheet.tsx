@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { saveCategory } from '@yardbook/core/categories/commands';
 import type { Category } from '@yardbook/core/categories/schema';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { useCoreContext } from '../data/coreContext';
 import { describeError } from '../errors/describeError';
 import { useServices } from '../services/ServicesContext';
@@ -24,10 +24,11 @@ export function CategoryNameSheet({ category, onSaved, ...sheetProps }: Category
   const queryClient = useQueryClient();
   const { playHaptic } = useServices();
   const [typedName, setTypedName] = useState<string>();
+  const inputRef = useRef<TextInput>(null);
   const isSubmitting = useRef(false);
   const name = typedName ?? category?.name ?? '';
 
-  // Not useCoreMutation, whose error dialog iOS cannot present above a sheet.
+  // Not useCoreMutation, because the error belongs under the field instead of in a dialog.
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: () => saveCategory(context, name, category?.id),
     onSuccess: async (savedCategory) => {
@@ -56,14 +57,15 @@ export function CategoryNameSheet({ category, onSaved, ...sheetProps }: Category
     <BottomSheet
       {...sheetProps}
       title={category ? 'Rename category' : 'New category'}
+      onShown={() => inputRef.current?.focus()}
       onDismissed={clearSubmittedName}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <TextField
+          ref={inputRef}
           label="Category name"
           value={name}
           error={error ? describeError(error) : undefined}
-          autoFocus
           returnKeyType="done"
           onChangeText={(text) => {
             setTypedName(text);

@@ -13,7 +13,7 @@ interface BottomSheetProps extends AppModalProps {
   isTall?: boolean;
 }
 
-/** iOS cannot show a dialog above a sheet, so show errors inside it or wait for `onDismissed`. */
+/** Dismisses the keyboard on opening, so focus a field from `onShown` instead of `autoFocus`. */
 export function BottomSheet({ isTall, children, ...modalProps }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -27,6 +27,7 @@ export function BottomSheet({ isTall, children, ...modalProps }: BottomSheetProp
     <AppModal {...modalProps}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             isTall && styles.tallSheet,
