@@ -1,5 +1,6 @@
 import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, spacing } from '../theme';
 import { useRequiredContext } from '../useRequiredContext';
@@ -34,14 +35,17 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        >
           <View style={styles.toast}>
             <Icon name="check" size={18} color="background" />
             <AppText variant="control" color="background" numberOfLines={3} style={styles.message}>
               {toast.message}
             </AppText>
           </View>
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );
