@@ -18,6 +18,8 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      // Unlike View, React Native's Text does not translate `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[variantStyles[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
     />

@@ -1,8 +1,14 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT, createStylesHook, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import type { Option } from './options';
 import { Touchable } from './Touchable';
+
+// iOS has no tab trait. VoiceOver announces the children of a tab bar as tabs.
+const GROUP_ROLES = {
+  tab: Platform.OS === 'ios' ? 'tabbar' : 'tablist',
+  radio: 'radiogroup',
+} as const;
 
 interface SegmentedControlProps<T extends string> {
   /** Read by screen readers. */
@@ -23,7 +29,12 @@ export function SegmentedControl<T extends string>({
 }: SegmentedControlProps<T>) {
   const styles = useStyles();
   return (
-    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <View
+      accessibilityRole={GROUP_ROLES[role]}
+      collapsable={false}
+      aria-label={label}
+      style={styles.track}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const selectionState =

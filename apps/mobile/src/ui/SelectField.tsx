@@ -28,6 +28,7 @@ export function SelectField({
     <FieldFrame {...frameProps}>
       <Touchable
         aria-label={`${frameProps.label}: ${text}`}
+        accessibilityHint={frameProps.error ?? frameProps.hint}
         onPress={onPress}
         style={[boxStyles.box, styles.box, frameProps.error !== undefined && boxStyles.invalid]}
       >

@@ -47,6 +47,7 @@ export function TextField({
       >
         <AppTextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           {...(inputProps.multiline ? {} : NEXT_KEY_PROPS)}
           {...inputProps}
           onFocus={(event) => {
