@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../theme';
 import { AppText } from './AppText';
 import { useContentPadding } from './ContentColumn';
 import { RoundButton } from './RoundButton';
 import { Fill, Row } from './Stack';
+
+/** On a narrower phone, an enlarged word such as "Inventory" would break beside the buttons. */
+const MIN_WIDTH_FOR_TITLE_SCALING = 375;
 
 interface ScreenHeaderProps {
   title: string;
@@ -15,6 +18,7 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeaderProps) {
+  const { width } = useWindowDimensions();
   return (
     <Row style={[styles.header, useContentPadding()]}>
       {onBack && <RoundButton icon="chevron-left" label="Back" onPress={onBack} />}
@@ -23,7 +27,7 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
           variant={onBack ? 'heading' : 'display'}
           role="heading"
           numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          maxFontSizeMultiplier={width < MIN_WIDTH_FOR_TITLE_SCALING ? 1 : COMPACT_FONT_SCALE_LIMIT}
         >
           {title}
         </AppText>
