@@ -21,6 +21,15 @@ export const scenes: Scene[] = [
     reachState: (page) => restartWithFault(page, 'sqlOpen', 'Your records couldn’t be opened'),
   },
   {
+    name: 'failure-help',
+    data: 'empty',
+    reachState: async (page) => {
+      await restartWithFault(page, 'sqlOpen', 'Your records couldn’t be opened');
+      await page.getByRole('button', { name: 'Help for this screen' }).click();
+      await page.getByRole('heading', { name: 'What to try' }).waitFor();
+    },
+  },
+  {
     name: 'database-from-newer-app',
     data: 'empty',
     reachState: (page) => restartWithFault(page, 'newerDatabase', 'Update Yardbook'),

@@ -30,3 +30,13 @@ test('ignores a stored setting that is no longer valid', async () => {
 
   expect(await screen.findByText('Add your first locomotive')).toBeOnTheScreen();
 });
+
+test('shows the cause of a failed start in its help', async () => {
+  const { services, launchApp } = await createTestApp();
+  services.openSqlDriver.mockRejectedValueOnce(new Error('unable to open database file'));
+  await launchApp();
+
+  await pressButton('Help for this screen');
+
+  expect(await screen.findByText(/unable to open database file/)).toBeOnTheScreen();
+});

@@ -54,6 +54,6 @@ export function describeError(error: unknown): string {
     describeInventoryError(error) ??
     describeReportsError(error) ??
     describeCommonError(error) ??
-    'Something went wrong. Your saved records have not changed. If it keeps happening, close and reopen Yardbook.'
+    'Something went wrong. If it keeps happening, close and reopen Yardbook.'
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { HelpSection } from '../../components/HelpSection';
 import { Screen } from '../../components/Screen';
 import { HELP_PAGES } from '../../help/helpPages';
 import type { RouteProps } from '../../navigation/screenMap';
@@ -6,7 +7,6 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { FeatureCard } from '../../ui/Card';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { Column } from '../../ui/Stack';
 import type { HelpRoutes } from './routes';
 
 export function HelpPageScreen({ route }: RouteProps<HelpRoutes['HelpPage']>) {
@@ -22,13 +22,8 @@ export function HelpPageScreen({ route }: RouteProps<HelpRoutes['HelpPage']>) {
           </AppText>
           <AppText color="textSecondary">{summary}</AppText>
         </FeatureCard>
-        {sections.map(({ heading, text }) => (
-          <Column key={heading} gap="xs">
-            <AppText variant="title" role="heading">
-              {heading}
-            </AppText>
-            <AppText color="textSecondary">{text}</AppText>
-          </Column>
+        {sections.map((section) => (
+          <HelpSection key={section.heading} {...section} />
         ))}
         <Button
           label="All help topics"
