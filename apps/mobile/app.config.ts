@@ -63,7 +63,8 @@ const config: ExpoConfig = {
     ],
     'expo-font',
     'expo-image',
-    'expo-localization',
+    // The app is in English, and the table's pinned column assumes a left-to-right layout.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
