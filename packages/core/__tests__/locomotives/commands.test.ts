@@ -84,6 +84,18 @@ test('stores an address above 127 as long', async () => {
   });
 });
 
+test('stores a short address when a long one is edited to below 128', async () => {
+  const context = await createTestContext();
+  const id = await insertLocomotive(context, { control: 'DCC', dccAddress: 2085 });
+  const input = await getLocomotiveInput(context.database, id);
+
+  await saveLocomotive(context, { ...input, dccAddress: 25 }, id);
+
+  expect(await getRecord(context.database, 'Locomotive', id)).toMatchObject({
+    isLongAddress: false,
+  });
+});
+
 test('keeps createdAt when updating', async () => {
   const context = await createTestContext();
   const id = await insertLocomotive(context);

@@ -38,10 +38,10 @@ export async function saveLocomotive(
     { ownerType: 'loco', ownerId: id },
     photos,
     async (transaction) => {
-      const base = existingId
+      const baseRecord = existingId
         ? await getRecord(transaction, 'Locomotive', id)
         : { id, importBatchId: null, createdAt: updatedAt };
-      await upsertRecord(transaction, 'Locomotive', { ...base, ...fields, updatedAt });
+      await upsertRecord(transaction, 'Locomotive', { ...baseRecord, ...fields, updatedAt });
       await transaction.deleteFrom('FunctionKey').where('locomotiveId', '=', id).execute();
       await insertRecords(
         transaction,
