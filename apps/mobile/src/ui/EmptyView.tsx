@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { createStylesHook, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useIsNarrow } from './useIsNarrow';
 
 interface EmptyViewProps {
   /** An icon name, shown standing on a length of track, or a drawing. */
@@ -17,11 +18,12 @@ const TIE_COUNT = 11;
 
 export function EmptyView({ picture, title, message, children }: EmptyViewProps) {
   const styles = useStyles();
+  const iconSize = useIsNarrow() ? 52 : 88;
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       {typeof picture === 'string' ? (
         <View style={styles.picture}>
-          <Icon name={picture} size={88} color="iconMuted" />
+          <Icon name={picture} size={iconSize} color="iconMuted" />
           <View style={styles.rail} />
           <View style={styles.ties}>
             {Array.from({ length: TIE_COUNT }, (_, index) => (
