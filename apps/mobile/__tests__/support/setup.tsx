@@ -45,14 +45,10 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   return { __esModule: true, default: Modal };
 });
 
-// This library takes a global Buffer to mean Node and its full TextDecoder. It is loaded without
-// one, as on Hermes, so that the tests run the same decoders as the phone.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const nodeBuffer = globalThis.Buffer;
-  Object.assign(globalThis, { Buffer: undefined });
-  try {
-    return jest.requireActual<object>('@exodus/bytes/encoding-lite.js');
-  } finally {
-    Object.assign(globalThis, { Buffer: nodeBuffer });
-  }
-});
+// This library takes a global Buffer to mean Node and its full TextDecoder, and decides once, when
+// any of its modules first loads. It is loaded here without one, as on Hermes, so that the tests run
+// the same decoders as the phone.
+const nodeBuffer = globalThis.Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+Object.assign(globalThis, { Buffer: nodeBuffer });
