@@ -70,8 +70,6 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   maxContentWidth: 720,
-  /** How far beyond the viewport a list mounts rows. */
-  listDrawDistance: 200,
 } as const;
 
 export const PRESSED_STYLE = { opacity: 0.6 } as const;

@@ -1,14 +1,15 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QueryState } from '../data/queries';
-import { sizes, spacing } from '../theme';
+import { spacing } from '../theme';
 import { useContentPadding } from '../ui/ContentColumn';
 import { GroupedRow } from '../ui/ListGroup';
+import { VirtualList } from '../ui/VirtualList';
 import { QueryView } from './QueryView';
 
 interface RecordListProps<Row> {
   query: QueryState<Row[]> & { loadNextPage?: () => void };
+  /** Keep it stable in a searchable list, so that typing does not render the rows. */
   renderRow: (row: Row) => ReactElement;
   /** `cards` leaves a gap between rows; `grouped` joins them within one border. */
   appearance: 'cards' | 'grouped';
@@ -29,13 +30,23 @@ export function RecordList<Row extends { id: string }>({
   header,
   filter,
 }: RecordListProps<Row>) {
-  const contentPadding = useContentPadding();
-  const listRef = useRef<FlashListRef<Row>>(null);
-  const serializedFilter = JSON.stringify(filter);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [serializedFilter]);
+  const { paddingHorizontal } = useContentPadding();
+  const contentStyle = useMemo(
+    () => ({ paddingHorizontal, paddingBottom: spacing.lg }),
+    [paddingHorizontal],
+  );
+  const rowCount = query.data?.length ?? 0;
+  const renderItem = useCallback(
+    ({ item, index }: { item: Row; index: number }) =>
+      appearance === 'cards' ? (
+        <View style={styles.card}>{renderRow(item)}</View>
+      ) : (
+        <GroupedRow index={index} rowCount={rowCount}>
+          {renderRow(item)}
+        </GroupedRow>
+      ),
+    [appearance, renderRow, rowCount],
+  );
 
   return (
     <QueryView query={query}>
@@ -43,27 +54,13 @@ export function RecordList<Row extends { id: string }>({
         rows.length === 0 ? (
           emptyView
         ) : (
-          <FlashList
-            ref={listRef}
+          <VirtualList
             data={rows}
-            keyExtractor={(row) => row.id}
-            renderItem={({ item, index }) =>
-              appearance === 'cards' ? (
-                <View style={styles.card}>{renderRow(item)}</View>
-              ) : (
-                <GroupedRow index={index} rowCount={rows.length}>
-                  {renderRow(item)}
-                </GroupedRow>
-              )
-            }
+            renderItem={renderItem}
+            filter={filter}
             ListHeaderComponent={header}
-            drawDistance={sizes.listDrawDistance}
             onEndReached={query.loadNextPage}
-            onEndReachedThreshold={2}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={{ ...contentPadding, paddingBottom: spacing.lg }}
+            contentContainerStyle={contentStyle}
           />
         )
       }

@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// The default scheduler is a timer, which shows each result a frame later.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Long enough that a list keeps its pages and scroll position while an editor is open. */
 const CACHE_TIME_MS = 60 * 60 * 1000;

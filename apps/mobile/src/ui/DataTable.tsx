@@ -1,24 +1,20 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
-import { Animated, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, sizes } from '../theme';
-import { ColumnHeading } from './table/ColumnHeading';
+import useLatestCallback from 'use-latest-callback';
 import {
   countColumnsBefore,
   sizeColumns,
   sumColumnWidths,
-  type SizedColumn,
   type TableColumn,
   type TableSort,
 } from './table/columns';
-import { PinnedCell } from './table/PinnedCell';
+import { HeadingRow } from './table/HeadingRow';
 import { TableRow, type RowDecoration } from './table/TableRow';
+import { VirtualList } from './VirtualList';
 
 /** How far beyond the viewport's right edge cells are first mounted, in points. */
 const CELL_DRAW_DISTANCE = 100;
-/** About a phone's viewport. FlashList otherwise lays out the first rows two at a time. */
-const LIST_OVERRIDES = { initialDrawBatchSize: 12 };
 
 export interface DataTableHandle<Key extends string> {
   scrollToColumn: (columnKey: Key) => void;
@@ -65,7 +61,6 @@ export function DataTable<Row extends { id: string }, Key extends string>({
   onColumnResize,
   onEndReached,
 }: DataTableProps<Row, Key>) {
-  const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const viewportWidth = windowWidth - left - right;
@@ -74,7 +69,6 @@ export function DataTable<Row extends { id: string }, Key extends string>({
     () => sizeColumns(columns, widths, { viewportWidth, fontScale }),
     [columns, widths, viewportWidth, fontScale],
   );
-  const [pinnedColumn, ...scrollingColumns] = sizedColumns;
 
   // Most cells start off screen, so they are mounted only after the first horizontal scroll.
   const [hasScrolled, setHasScrolled] = useState(false);
@@ -100,34 +94,26 @@ export function DataTable<Row extends { id: string }, Key extends string>({
     },
   }));
 
-  const listRef = useRef<FlashListRef<Row>>(null);
-  const serializedFilter = JSON.stringify(filter);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [serializedFilter]);
+  const changeSort = useLatestCallback(onSortChange);
+  const resizeColumn = useLatestCallback(setWidth);
+  const finishResize = useLatestCallback((columnKey: Key, width: number) => {
+    setWidth(columnKey, width);
+    onColumnResize(columnKey, width);
+  });
 
-  function renderHeading(column: SizedColumn<Row, Key>) {
-    const sortDirection = sort.columnKey === column.key ? sort.direction : undefined;
-    return (
-      <ColumnHeading
-        key={column.key}
-        column={column}
-        isPinned={column === pinnedColumn}
-        sortDirection={sortDirection}
-        onSort={() =>
-          onSortChange({
-            columnKey: column.key,
-            direction: sortDirection === 'asc' ? 'desc' : 'asc',
-          })
-        }
-        onResize={(width) => setWidth(column.key, width)}
-        onResizeEnd={(width) => {
-          setWidth(column.key, width);
-          onColumnResize(column.key, width);
-        }}
+  const renderItem = useCallback(
+    ({ item }: { item: Row }) => (
+      <TableRow
+        row={item}
+        columns={sizedColumns}
+        mountedColumnCount={mountedColumnCount}
+        scrollX={scrollX}
+        getDecoration={getDecoration}
+        onPress={onRowPress}
       />
-    );
-  }
+    ),
+    [sizedColumns, mountedColumnCount, scrollX, getDecoration, onRowPress],
+  );
 
   return (
     <Animated.ScrollView
@@ -142,48 +128,23 @@ export function DataTable<Row extends { id: string }, Key extends string>({
       style={styles.scrollView}
     >
       <View style={{ width: Math.max(viewportWidth, sumColumnWidths(sizedColumns)) }}>
-        <View style={styles.headings}>
-          {pinnedColumn && (
-            <PinnedCell scrollX={scrollX} style={[styles.pinned, { width: pinnedColumn.width }]}>
-              {renderHeading(pinnedColumn)}
-            </PinnedCell>
-          )}
-          {scrollingColumns.map(renderHeading)}
-        </View>
-        <FlashList
-          ref={listRef}
+        <HeadingRow
+          columns={sizedColumns}
+          sort={sort}
+          scrollX={scrollX}
+          onSortChange={changeSort}
+          onResize={resizeColumn}
+          onResizeEnd={finishResize}
+        />
+        <VirtualList
           data={rows}
-          keyExtractor={(row) => row.id}
-          renderItem={({ item }) => (
-            <TableRow
-              row={item}
-              columns={sizedColumns}
-              mountedColumnCount={mountedColumnCount}
-              scrollX={scrollX}
-              getDecoration={getDecoration}
-              onPress={onRowPress}
-            />
-          )}
-          drawDistance={sizes.listDrawDistance}
-          overrideProps={LIST_OVERRIDES}
+          renderItem={renderItem}
+          filter={filter}
           onEndReached={onEndReached}
-          onEndReachedThreshold={2}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
         />
       </View>
     </Animated.ScrollView>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  scrollView: { flex: 1 },
-  headings: {
-    flexDirection: 'row',
-    borderBottomWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  pinned: { backgroundColor: colors.surface },
-}));
+const styles = StyleSheet.create({ scrollView: { flex: 1 } });

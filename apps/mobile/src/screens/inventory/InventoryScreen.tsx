@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { ITEM_SORTS } from '@yardbook/core/inventory/queries';
+import { ITEM_SORTS, type ItemListRow } from '@yardbook/core/inventory/queries';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { NoMatchesView } from '../../components/NoMatchesView';
@@ -46,6 +47,11 @@ export function InventoryScreen() {
 
   const addItem = () => navigation.navigate('ItemEditor', {});
 
+  const renderItem = useCallback(
+    (item: ItemListRow) => <ItemRow item={item} showsCategory={sort === 'category'} />,
+    [sort],
+  );
+
   function getSubtitle() {
     if (!hasItems) return undefined;
     const allItems = formatCount(totals.itemCount, 'item');
@@ -87,7 +93,7 @@ export function InventoryScreen() {
         appearance="grouped"
         // On a small screen the totals scroll away, to leave room for the rows.
         header={isNarrow ? <View style={styles.listHeader}>{totalCards}</View> : undefined}
-        renderRow={(item) => <ItemRow item={item} showsCategory={sort === 'category'} />}
+        renderRow={renderItem}
         emptyView={
           hasItems ? (
             <NoMatchesView onClearFilters={() => setFilter({})} />

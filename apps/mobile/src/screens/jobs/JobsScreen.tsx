@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getJobCounts, listJobs } from '@yardbook/core/jobs/queries';
+import { getJobCounts, listJobs, type JobListRow } from '@yardbook/core/jobs/queries';
 import type { JobStatus } from '@yardbook/core/jobs/schema';
 import { useState } from 'react';
 import { NoMatchesView } from '../../components/NoMatchesView';
@@ -19,6 +19,10 @@ import { JobsMenu } from './JobsMenu';
 
 const STATUS_FILTERS = [undefined, 'Active', 'Ready', 'Draft', 'Done'] as const;
 const MIN_SEARCHABLE_JOB_COUNT = 8;
+
+function renderJob(job: JobListRow) {
+  return <JobCard job={job} />;
+}
 
 export function JobsScreen() {
   const navigation = useNavigation();
@@ -77,7 +81,7 @@ export function JobsScreen() {
         query={jobsQuery}
         filter={filter}
         appearance="cards"
-        renderRow={(job) => <JobCard job={job} />}
+        renderRow={renderJob}
         emptyView={
           hasJobs ? (
             <NoMatchesView onClearFilters={clearFilters} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { LOCOMOTIVE_SORTS } from '@yardbook/core/locomotives/queries';
+import { LOCOMOTIVE_SORTS, type LocomotiveListRow } from '@yardbook/core/locomotives/queries';
 import { AVAILABILITIES, type Availability } from '@yardbook/core/locomotives/schema';
 import { AVAILABILITY_LABELS } from '@yardbook/core/text/labels';
 import { useState, type ReactNode } from 'react';
@@ -30,6 +30,10 @@ const SORT_OPTIONS = createOptions(LOCOMOTIVE_SORTS, {
   address: 'DCC address',
   newest: 'Newest first',
 });
+
+function renderLocomotive(locomotive: LocomotiveListRow) {
+  return <LocomotiveCard locomotive={locomotive} />;
+}
 
 export function LocomotiveRoster({ segmentedControl }: { segmentedControl: ReactNode }) {
   const navigation = useNavigation();
@@ -107,7 +111,7 @@ export function LocomotiveRoster({ segmentedControl }: { segmentedControl: React
         query={locomotivesQuery}
         filter={filter}
         appearance="cards"
-        renderRow={(locomotive) => <LocomotiveCard locomotive={locomotive} />}
+        renderRow={renderLocomotive}
         emptyView={
           hasLocomotives ? (
             <NoMatchesView onClearFilters={clearFilters} />
