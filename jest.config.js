@@ -20,9 +20,9 @@ function createAppProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: require.resolve('react-native-worklets/jest/resolver'),
     testMatch: ['<rootDir>/apps/mobile/__tests__/**/*.test.{ts,tsx}'],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [require.resolve('react-native-gesture-handler/jestSetup')],
     setupFilesAfterEnv: ['<rootDir>/apps/mobile/__tests__/support/setup.tsx'],
   };
 }

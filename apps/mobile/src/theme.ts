@@ -56,7 +56,7 @@ const darkColors: typeof lightColors = {
 export type ColorName = keyof typeof lightColors;
 export type Tone = 'positive' | 'caution' | 'critical' | 'informative' | 'neutral';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: typeof lightColors;
 }
