@@ -110,6 +110,16 @@ test('resets a Done job that has no locomotive to Draft', async () => {
   expect(await getJobDetail(context.database, id)).toMatchObject({ status: 'Draft' });
 });
 
+test('resets a Done job that has no step to Draft', async () => {
+  const context = await createTestContext();
+  const locomotiveIds = [await insertLocomotive(context)];
+  const id = await insertJob(context, { status: 'Done', locomotiveIds });
+
+  await resetJob(context, id);
+
+  expect(await getJobDetail(context.database, id)).toMatchObject({ status: 'Draft' });
+});
+
 test('resets every Done job and no Active job', async () => {
   const context = await createTestContext();
   await insertJobWithStatus(context, 'Done', 0);

@@ -1,5 +1,6 @@
+import { selectIds } from '../database/selectIds';
 import type { Database } from '../database/tables';
-import { ASSIGNED_LOCOMOTIVE_COLUMNS, selectIds } from './queries';
+import { ASSIGNED_LOCOMOTIVE_COLUMNS } from './queries';
 
 export type AssignedLocomotive = Awaited<ReturnType<typeof listLocomotivesByIds>>[number];
 

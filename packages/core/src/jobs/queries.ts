@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { groupByKey } from '../arrays';
 import { getRecord, matchSearch, type PageRange } from '../database/readRecords';
+import { selectIds } from '../database/selectIds';
 import type { Database } from '../database/tables';
 import { RecordNotFoundError } from '../errors';
 import { getLabeledKeysByLocomotive } from '../locomotives/functionMaps';
@@ -21,11 +22,6 @@ export const ASSIGNED_LOCOMOTIVE_COLUMNS = [
   'dccAddress',
   'isLongAddress',
 ] as const;
-
-/** A subquery for `in` that binds one parameter, whatever the length of `ids`. */
-export function selectIds(ids: readonly string[]) {
-  return sql<string>`(select value from json_each(${JSON.stringify(ids)}))`;
-}
 
 function selectJobs(database: Database) {
   const steps = sql`from JobStep where jobId = Job.id`;

@@ -1,10 +1,10 @@
+import { sql } from 'kysely';
 import type { CoreContext } from '../context';
 import { getRecord } from '../database/readRecords';
+import { selectIds } from '../database/selectIds';
 import type { Database } from '../database/tables';
 import { JobStatusError } from './errors';
-import { getJobDetail, listJobs, selectIds, type JobListRow } from './queries';
 import type { JobStatus } from './schema';
-import { calculateReadiness } from './status';
 
 function assertStatus({ status }: { status: JobStatus }, ...expectedStatuses: JobStatus[]): void {
   if (!expectedStatuses.includes(status)) throw new JobStatusError(status, expectedStatuses);
@@ -47,42 +47,38 @@ export async function completeJob({ database, getNow }: CoreContext, id: string)
   });
 }
 
-/** A Done job can have lost its steps or locomotives in the editor, and then resets to Draft. */
-async function clearSessions(transaction: Database, jobs: JobListRow[]): Promise<void> {
-  for (const status of ['Draft', 'Ready'] as const) {
-    const jobIds = jobs
-      .filter(
-        ({ stepCount, locomotives }) =>
-          calculateReadiness({ stepCount, locomotiveCount: locomotives.length }) === status,
-      )
-      .map((job) => job.id);
-    await transaction
-      .updateTable('Job')
-      .set({ status, startedAt: null, finishedAt: null })
-      .where('id', 'in', selectIds(jobIds))
-      .execute();
-  }
+/** `calculateReadiness` in SQL. A Done job can have lost its steps or locomotives in the editor. */
+const READINESS = sql<JobStatus>`case
+  when exists (select 1 from JobStep where jobId = Job.id)
+    and exists (select 1 from JobLoco where jobId = Job.id)
+  then 'Ready' else 'Draft' end`;
+
+async function clearSessions(transaction: Database, jobIds: readonly string[]): Promise<void> {
+  await transaction
+    .updateTable('Job')
+    .set({ status: READINESS, startedAt: null, finishedAt: null })
+    .where('id', 'in', selectIds(jobIds))
+    .execute();
   await transaction
     .updateTable('JobStep')
     .set({ completedAt: null })
-    .where('jobId', 'in', selectIds(jobs.map((job) => job.id)))
+    .where('jobId', 'in', selectIds(jobIds))
     .execute();
 }
 
 /** Stops an Active job or resets a Done one, and clears its completed steps and times. */
 export async function resetJob({ database }: CoreContext, id: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    const job = await getJobDetail(transaction, id);
-    assertStatus(job, 'Active', 'Done');
-    await clearSessions(transaction, [job]);
+    assertStatus(await getRecord(transaction, 'Job', id), 'Active', 'Done');
+    await clearSessions(transaction, [id]);
   });
 }
 
 /** Returns the number of jobs that were reset. */
 export function resetDoneJobs({ database }: CoreContext): Promise<number> {
   return database.transaction().execute(async (transaction) => {
-    const jobs = await listJobs(transaction, { status: 'Done' });
-    await clearSessions(transaction, jobs);
+    const jobs = await transaction.selectFrom('Job').select('id').where('status', '=', 'Done').execute();
+    await clearSessions(transaction, jobs.map((job) => job.id));
     return jobs.length;
   });
 }

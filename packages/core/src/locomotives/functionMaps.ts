@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { selectIds } from '../database/selectIds';
 import type { Database } from '../database/tables';
 import type { LocomotiveInput } from './schema';
 
@@ -22,7 +22,7 @@ export async function getLabeledKeysByLocomotive(
   database: Database,
   locomotiveIds: readonly string[],
 ): Promise<Map<string, LabeledKey[]>> {
-  const ids = sql<string>`(select value from json_each(${JSON.stringify(locomotiveIds)}))`;
+  const ids = selectIds(locomotiveIds);
   const locomotives = await database
     .selectFrom('Locomotive')
     .select(['id', 'f0Label', 'f0Latching'])
