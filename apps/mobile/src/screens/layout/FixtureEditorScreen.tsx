@@ -4,6 +4,7 @@ import { deleteFixture, saveFixture } from '@yardbook/core/layout/commands';
 import { FIXTURE_KINDS, fixtureInputSchema, type FixtureInput } from '@yardbook/core/layout/schema';
 import { useWatch } from 'react-hook-form';
 import { Screen } from '../../components/Screen';
+import { DeleteMenu } from '../../forms/DeleteMenu';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormTextField } from '../../forms/FormTextField';
@@ -13,7 +14,6 @@ import type { RouteProps } from '../../navigation/screenMap';
 import { createOptions } from '../../ui/options';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useShowToast } from '../../ui/Toast';
-import { DeleteMenu } from './DeleteMenu';
 import type { LayoutRoutes } from './routes';
 
 type Params = LayoutRoutes['FixtureEditor'];
@@ -50,6 +50,7 @@ function FixtureEditor({ params, data }: { params: Params; data: FixtureEditorDa
 
   function startNextEntry({ name }: FixtureInput) {
     showToast(`${name} saved`);
+    form.setFocus('name');
     resetEditor({ kind, name: '', notes: null });
   }
 
@@ -75,7 +76,13 @@ function FixtureEditor({ params, data }: { params: Params; data: FixtureEditorDa
           hint={KIND_HINTS[kind]}
           options={KIND_OPTIONS}
         />
-        <FormTextField control={control} name="name" label={`${kind} name`} isRequired />
+        <FormTextField
+          control={control}
+          name="name"
+          label={`${kind} name`}
+          isRequired
+          autoFocus={!id}
+        />
         <FormTextField control={control} name="notes" label="Notes" multiline />
       </ScrollContent>
       <SaveFooter

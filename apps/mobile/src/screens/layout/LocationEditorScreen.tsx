@@ -44,6 +44,7 @@ function LocationEditor({
 
   function startNextEntry({ name }: LocationInput) {
     showToast(`${name} saved`);
+    form.setFocus('name');
     resetEditor(BLANK_LOCATION);
   }
 
@@ -56,6 +57,7 @@ function LocationEditor({
           label="Location name"
           hint="A town, yard, junction or staging area."
           isRequired
+          autoFocus={!id}
           autoCapitalize="words"
         />
         <FormTextField control={form.control} name="notes" label="Notes" multiline />

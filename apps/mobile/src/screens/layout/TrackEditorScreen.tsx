@@ -6,6 +6,7 @@ import { listJobNamesByTrack } from '@yardbook/core/layout/queries';
 import { TRACK_TYPES, trackInputSchema, type TrackInput } from '@yardbook/core/layout/schema';
 import { Screen } from '../../components/Screen';
 import { formatNameList } from '../../errors/nameList';
+import { DeleteMenu } from '../../forms/DeleteMenu';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormNumberField } from '../../forms/FormNumberField';
@@ -17,7 +18,6 @@ import { createOptions } from '../../ui/options';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useShowToast } from '../../ui/Toast';
 import { createReturnToJobAction } from '../jobs/endpoints';
-import { DeleteMenu } from './DeleteMenu';
 import { FormLengthField } from './FormLengthField';
 import type { LayoutRoutes } from './routes';
 
@@ -66,6 +66,7 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
 
   function startNextEntry({ name, type }: TrackInput) {
     showToast(`${name} saved`);
+    form.setFocus('name');
     resetEditor({ ...BLANK_TRACK, type });
   }
 
@@ -85,7 +86,13 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
       }
     >
       <ScrollContent>
-        <FormTextField control={control} name="name" label="Track name" isRequired />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Track name"
+          isRequired
+          autoFocus={!id}
+        />
         <FormChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
         <FormLengthField control={control} name="lengthCm" label="Length" />
         <FormNumberField

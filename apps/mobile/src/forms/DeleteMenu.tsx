@@ -1,5 +1,5 @@
-import { useConfirmedDelete } from '../../forms/useConfirmedDelete';
-import { OverflowMenu } from '../../ui/OverflowMenu';
+import { OverflowMenu } from '../ui/OverflowMenu';
+import { useConfirmedDelete } from './useConfirmedDelete';
 
 /** An overflow menu whose only action is Delete. */
 export function DeleteMenu(options: Parameters<typeof useConfirmedDelete>[0]) {
