@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import type { PageRange } from '../database/readRecords';
 import type { Database } from '../database/tables';
 import { RecordNotFoundError } from '../errors';
 import { createBlankLayout, type LayoutInput } from './schema';
@@ -32,10 +31,9 @@ function selectLocationSummaries(database: Database) {
 
 export type LocationSummary = Awaited<ReturnType<typeof listLocationSummaries>>[number];
 
-/** Sorted by name. Lists every location when `page` is omitted. */
-export function listLocationSummaries(database: Database, page?: PageRange) {
-  const query = selectLocationSummaries(database).orderBy('sortKey').orderBy('id');
-  return (page ? query.limit(page.limit).offset(page.offset) : query).execute();
+/** Sorted by name. */
+export function listLocationSummaries(database: Database) {
+  return selectLocationSummaries(database).orderBy('sortKey').orderBy('id').execute();
 }
 
 export type LayoutTotals = Awaited<ReturnType<typeof getLayoutTotals>>;
