@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { clickButton, fillField, openTab } from './support/actions';
+import { chooseOption } from './support/jobs';
 import { expect, openPreview, test } from './support/test';
 
 async function addRecord(page: Page, buttonName: string, fieldValues: Record<string, string>) {
@@ -15,13 +16,6 @@ async function addLocation(page: Page, name: string) {
   await clickButton(page, 'Back');
 }
 
-async function chooseLocation(page: Page, fieldName: string, locationName: string) {
-  await page.getByRole('button', { name: fieldName }).click();
-  const option = page.getByRole('radio', { name: locationName });
-  await option.click();
-  await option.waitFor({ state: 'detached' });
-}
-
 test('finds an entered railroad again after a reload', async ({ page }) => {
   await openPreview(page);
   await addRecord(page, 'Add locomotive', { 'Road number': '0042', Model: 'GP9' });
@@ -33,8 +27,8 @@ test('finds an entered railroad again after a reload', async ({ page }) => {
   await openTab(page, 'Jobs');
   await clickButton(page, 'Add job');
   await fillField(page, 'Job name', 'Coal Turn');
-  await chooseLocation(page, 'Start location', 'Elkins');
-  await chooseLocation(page, 'End location', 'Thomas');
+  await chooseOption(page, 'Start location', 'Elkins');
+  await chooseOption(page, 'End location', 'Thomas');
   await clickButton(page, 'Save');
   await openTab(page, 'Inventory');
   await addRecord(page, 'Add item', { Name: 'Rail joiners' });
