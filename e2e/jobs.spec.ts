@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { MAX_TEXT_LENGTH } from '@yardbook/core/limits';
 import { clickButton, fillField, openTab } from './support/actions';
 import { openJob, openJobOrder } from './support/jobs';
 import { expect, openPreview, test } from './support/test';
@@ -54,6 +55,17 @@ test('a dragged step is saved in its new position', async ({ page }) => {
   await expect(firstStep).toHaveValue('Shove westbound cars to Track 5');
 });
 
+test('a deleted step and a blank step are both left out of the saved job', async ({ page }) => {
+  await openJob(page, 'Yard Switcher');
+
+  await clickButton(page, 'Options for step 3');
+  await clickButton(page, 'Delete step');
+  await clickButton(page, 'Add step');
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: /Yard Switcher.*2 steps/ })).toBeVisible();
+});
+
 test('an added step takes the keyboard focus', async ({ page }) => {
   await openJob(page, 'Yard Switcher');
 
@@ -62,9 +74,9 @@ test('an added step takes the keyboard focus', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Step 4' })).toBeFocused();
 });
 
-test('a blank step takes the keyboard focus when Save fails', async ({ page }) => {
+test('a step above the length limit takes the keyboard focus when Save fails', async ({ page }) => {
   await openJob(page, 'Yard Switcher');
-  await fillField(page, 'Step 2', '');
+  await fillField(page, 'Step 2', 'x'.repeat(MAX_TEXT_LENGTH + 1));
 
   await clickButton(page, 'Save');
 

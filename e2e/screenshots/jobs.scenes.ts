@@ -62,7 +62,6 @@ const listScenes = [
 const editorScenes = [
   createScene('editor-validation', 'empty', 'Choose where the job ends.', async (page) => {
     await openNewJob(page);
-    await clickButton(page, 'Add step');
     await clickButton(page, 'Save');
   }),
   createScene('editor-ready', 'sample', 'Start session', (page) => openJob(page, 'Coal Drag')),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getJobDetail, listJobs } from '@yardbook/core/jobs/queries';
 import { fillField, openTab, pressButton, pressControl, pressMenuAction } from '../support/actions';
 import { createTestApp, insertLocation, insertLocomotive, insertTrack } from '../support/testApp';
@@ -95,6 +95,26 @@ test.each([
   await screen.findByText('Mill Creek Turn saved');
   const { steps } = await getJobDetail(context.database, jobId);
   expect(steps.map((step) => step.text)).toEqual(expectedTexts);
+});
+
+test('the Next key adds a step below the current one', async () => {
+  const { openJob } = await createJobApp();
+  await openJob();
+
+  fireEvent(await screen.findByLabelText('Step 1'), 'submitEditing');
+
+  expect(await screen.findByLabelText('Step 3')).toHaveDisplayValue('Depart');
+  expect(screen.getByLabelText('Step 2')).toHaveDisplayValue('');
+});
+
+test('a job whose only step is blank stays a Draft', async () => {
+  const { openJob } = await createJobApp({ status: 'Draft', stepTexts: [] });
+  await openJob();
+
+  await pressButton('Add step');
+
+  await screen.findByLabelText('Step 1');
+  expect(screen.getByText('Add a step to make this job Ready.')).toBeOnTheScreen();
 });
 
 test('printing with unsaved changes asks, then saves them', async () => {

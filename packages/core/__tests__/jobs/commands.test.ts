@@ -37,6 +37,14 @@ test('reads back every saved field', async () => {
   expect(await getJobInput(database, id)).toEqual(input);
 });
 
+test('omits blank steps', async () => {
+  const { context, database, input, id } = await createJobContext();
+
+  await saveJob(context, { ...input, steps: [{ id: 'blank', text: ' ' }, DEPART_STEP] }, id);
+
+  expect(await listJobSteps(database, [id])).toMatchObject([DEPART_STEP]);
+});
+
 test('a job with a step and a locomotive is Ready', async () => {
   const { database, id } = await createJobContext();
 

@@ -4,6 +4,7 @@ import {
   idSchema,
   optionalTextSchema,
   sortOrderSchema,
+  textSchema,
   timestampSchema,
 } from '../validation/fields';
 
@@ -27,7 +28,7 @@ export const jobStepSchema = z.object({
   id: idSchema,
   jobId: idSchema,
   order: sortOrderSchema,
-  text: createRequiredTextSchema('Write the step, or delete it.'),
+  text: textSchema.min(1),
   completedAt: timestampSchema.nullable(),
 });
 
@@ -42,10 +43,14 @@ const editableJobSchema = jobSchema.pick({
   description: true,
 });
 
+export function omitBlankSteps<Step extends { text: string }>(steps: Step[]): Step[] {
+  return steps.filter((step) => step.text.trim() !== '');
+}
+
 export const jobInputSchema = editableJobSchema.extend({
   locomotiveIds: z.array(idSchema),
   /** In order. A step keeps its `completedAt` for as long as it keeps its id. */
-  steps: z.array(jobStepSchema.pick({ id: true, text: true })),
+  steps: z.array(z.object({ id: idSchema, text: textSchema })).overwrite(omitBlankSteps),
 });
 
 export type JobStatus = (typeof JOB_STATUSES)[number];

@@ -77,8 +77,15 @@ export async function resetJob({ database }: CoreContext, id: string): Promise<v
 /** Returns the number of jobs that were reset. */
 export function resetDoneJobs({ database }: CoreContext): Promise<number> {
   return database.transaction().execute(async (transaction) => {
-    const jobs = await transaction.selectFrom('Job').select('id').where('status', '=', 'Done').execute();
-    await clearSessions(transaction, jobs.map((job) => job.id));
+    const jobs = await transaction
+      .selectFrom('Job')
+      .select('id')
+      .where('status', '=', 'Done')
+      .execute();
+    await clearSessions(
+      transaction,
+      jobs.map((job) => job.id),
+    );
     return jobs.length;
   });
 }

@@ -1,5 +1,7 @@
+import { getRecord } from '@yardbook/core/database/readRecords';
+import type { Database } from '@yardbook/core/database/tables';
 import { getJobInput } from '@yardbook/core/jobs/queries';
-import { createBlankJob, type JobInput } from '@yardbook/core/jobs/schema';
+import { createBlankJob } from '@yardbook/core/jobs/schema';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -21,8 +23,16 @@ import { StepsField } from './StepsField';
 import { useJobEditor } from './useJobEditor';
 
 type Params = JobsRoutes['JobEditor'];
+type JobEditorData = Awaited<ReturnType<typeof getJobEditorData>>;
 
-function JobEditor({ createdEndpoint, ...options }: Params & { initialValues: JobInput }) {
+async function getJobEditorData(database: Database, { id }: Params) {
+  return {
+    initialValues: id ? await getJobInput(database, id) : createBlankJob(),
+    initialJob: id ? await getRecord(database, 'Job', id) : undefined,
+  };
+}
+
+function JobEditor({ createdEndpoint, ...options }: Params & JobEditorData) {
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const editor = useJobEditor({ ...options, onInvalidField: revealInvalidField });
   const { form, jobState } = editor;
@@ -107,14 +117,10 @@ function JobEditor({ createdEndpoint, ...options }: Params & { initialValues: Jo
   );
 }
 
-export function JobEditorScreen({ route }: RouteProps<Params>) {
-  const { id } = route.params;
+export function JobEditorScreen({ route: { params } }: RouteProps<Params>) {
   return (
-    <EditorLoader
-      title="Job"
-      readValues={(database) => (id ? getJobInput(database, id) : createBlankJob())}
-    >
-      {(initialValues) => <JobEditor {...route.params} initialValues={initialValues} />}
+    <EditorLoader title="Job" readValues={(database) => getJobEditorData(database, params)}>
+      {(data) => <JobEditor {...params} {...data} />}
     </EditorLoader>
   );
 }

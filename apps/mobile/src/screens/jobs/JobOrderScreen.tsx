@@ -62,6 +62,7 @@ function DraggableJob({ job, moveActions, onPress }: DraggableJobProps) {
   );
 }
 
+/** Uses ReorderableList because it is virtualized. Sortable, used for steps, mounts every row. */
 function JobOrderEditor({ initialJobs }: { initialJobs: JobOrderRow[] }) {
   const styles = useStyles();
   const contentPadding = useContentPadding();

@@ -1,6 +1,6 @@
 import type { JobInput } from '@yardbook/core/jobs/schema';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import type { SheetAction } from '../../ui/ActionSheet';
@@ -15,10 +15,11 @@ interface StepRowProps {
   index: number;
   actions: SheetAction[];
   autoFocus: boolean;
+  onAddNextStep: () => void;
   onOpenMenu: () => void;
 }
 
-export function StepRow({ index, actions, autoFocus, onOpenMenu }: StepRowProps) {
+export function StepRow({ index, actions, autoFocus, onAddNextStep, onOpenMenu }: StepRowProps) {
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const { field, fieldState } = useController<JobInput, `steps.${number}.text`>({
@@ -51,8 +52,9 @@ export function StepRow({ index, actions, autoFocus, onOpenMenu }: StepRowProps)
           autoFocus={autoFocus}
           multiline
           scrollEnabled={false}
-          submitBehavior="blurAndSubmit"
-          returnKeyType="done"
+          submitBehavior="submit"
+          returnKeyType="next"
+          onSubmitEditing={() => (field.value.trim() === '' ? Keyboard.dismiss() : onAddNextStep())}
           style={styles.input}
         />
         <RoundButton

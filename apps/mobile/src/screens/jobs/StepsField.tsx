@@ -1,5 +1,5 @@
 import type { JobInput } from '@yardbook/core/jobs/schema';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -29,6 +29,8 @@ export const StepsField = memo(function StepsField({
   });
   const [menuIndex, setMenuIndex] = useState(0);
   const [addedStepId, setAddedStepId] = useState<string>();
+  // Sortable takes as long to mount as the rest of the editor, which is therefore painted first.
+  const isGridMounted = useDeferredValue(true, false);
 
   function addStep(index: number) {
     const id = createId();
@@ -59,7 +61,7 @@ export const StepsField = memo(function StepsField({
   return (
     <Column gap="sm">
       <SectionHeader title="Steps" />
-      {fields.length > 0 && (
+      {isGridMounted && fields.length > 0 && (
         <Sortable.Grid
           data={fields}
           keyExtractor={(step) => step.id}
@@ -75,6 +77,7 @@ export const StepsField = memo(function StepsField({
               index={index}
               actions={listStepActions(index)}
               autoFocus={step.id === addedStepId}
+              onAddNextStep={() => addStep(index + 1)}
               onOpenMenu={() => {
                 setMenuIndex(index);
                 openSheet();

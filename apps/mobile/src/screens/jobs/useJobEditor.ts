@@ -1,7 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { getRecord } from '@yardbook/core/database/readRecords';
 import { saveJob } from '@yardbook/core/jobs/commands';
-import { jobInputSchema, type JobInput } from '@yardbook/core/jobs/schema';
+import {
+  jobInputSchema,
+  omitBlankSteps,
+  type Job,
+  type JobInput,
+} from '@yardbook/core/jobs/schema';
 import { calculateSavedStatus } from '@yardbook/core/jobs/status';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,11 +19,19 @@ import { useSessionActions } from './useSessionActions';
 
 interface JobEditorOptions extends EditorParams<JobInput> {
   initialValues: JobInput;
+  /** The stored row at mount, so that the first render shows the stored status. */
+  initialJob: Job | undefined;
   onInvalidField: (fieldName: string) => void;
 }
 
 /** The job form and its actions. Each action that reads the stored job saves the form first. */
-export function useJobEditor({ id, draft, initialValues, onInvalidField }: JobEditorOptions) {
+export function useJobEditor({
+  id,
+  draft,
+  initialValues,
+  initialJob,
+  onInvalidField,
+}: JobEditorOptions) {
   const navigation = useNavigation();
   const showDialog = useShowDialog();
   const showToast = useShowToast();
@@ -32,7 +45,7 @@ export function useJobEditor({ id, draft, initialValues, onInvalidField }: JobEd
     saveValues: (context, values) => saveJob(context, values, saved.id),
     onInvalidField,
   });
-  const { data: storedJob } = useDatabaseQuery(
+  const { data: storedJob = initialJob } = useDatabaseQuery(
     ['job', saved.id],
     (database) => getRecord(database, 'Job', saved.id ?? ''),
     { enabled: saved.id !== undefined },
@@ -40,7 +53,7 @@ export function useJobEditor({ id, draft, initialValues, onInvalidField }: JobEd
   const contents = useWatch({
     control: form.control,
     compute: ({ steps, locomotiveIds }) => ({
-      stepCount: steps.length,
+      stepCount: omitBlankSteps(steps).length,
       locomotiveCount: locomotiveIds.length,
     }),
   });
