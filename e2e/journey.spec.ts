@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buffer } from 'node:stream/consumers';
+import { readPdfPages } from '../dev/node/pdfText';
 import { clickButton, fillField, openTab } from './support/actions';
 import {
   BACKUP_SIZE_PATTERN,
@@ -9,7 +10,6 @@ import {
 } from './support/backup';
 import { chooseImportFile } from './support/importFiles';
 import { chooseOption } from './support/jobs';
-import { readPdfPages } from './support/pdfText';
 import { expect, openPreview, test } from './support/test';
 
 const ROSTER_CSV = `Road name,Road number,Model,DCC address
