@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { getRecord } from '@yardbook/core/database/readRecords';
 import { saveLocation } from '@yardbook/core/layout/commands';
 import { locationInputSchema, type LocationInput } from '@yardbook/core/layout/schema';
+import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { FormTextField } from '../../forms/FormTextField';
@@ -24,6 +25,8 @@ function LocationEditor({
 }: Params & { initialValues: LocationInput }) {
   const navigation = useNavigation();
   const showToast = useShowToast();
+  // Remounts the fields after "Save and add another", which focuses the name.
+  const [savedCount, setSavedCount] = useState(0);
   const { form, isSaving, submitForm, leaveEditor, resetEditor } = useRecordEditor({
     schema: locationInputSchema,
     initialValues,
@@ -44,13 +47,13 @@ function LocationEditor({
 
   function startNextEntry({ name }: LocationInput) {
     showToast(`${name} saved`);
-    form.setFocus('name');
+    setSavedCount(savedCount + 1);
     resetEditor(BLANK_LOCATION);
   }
 
   return (
     <Screen title="Location">
-      <ScrollContent>
+      <ScrollContent key={savedCount}>
         <FormTextField
           control={form.control}
           name="name"

@@ -4,6 +4,7 @@ import type { Database } from '@yardbook/core/database/tables';
 import { deleteTrack, saveTrack } from '@yardbook/core/layout/commands';
 import { listJobNamesByTrack } from '@yardbook/core/layout/queries';
 import { TRACK_TYPES, trackInputSchema, type TrackInput } from '@yardbook/core/layout/schema';
+import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { formatNameList } from '../../errors/nameList';
 import { DeleteMenu } from '../../forms/DeleteMenu';
@@ -47,6 +48,8 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
   const { initialValues, locationName, jobNames } = data;
   const navigation = useNavigation();
   const showToast = useShowToast();
+  // Remounts the fields after "Save and add another", which focuses the name.
+  const [savedCount, setSavedCount] = useState(0);
   const { form, isSaving, submitForm, leaveEditor, resetEditor } = useRecordEditor({
     schema: trackInputSchema,
     initialValues,
@@ -66,7 +69,7 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
 
   function startNextEntry({ name, type }: TrackInput) {
     showToast(`${name} saved`);
-    form.setFocus('name');
+    setSavedCount(savedCount + 1);
     resetEditor({ ...BLANK_TRACK, type });
   }
 
@@ -85,7 +88,7 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
         )
       }
     >
-      <ScrollContent>
+      <ScrollContent key={savedCount}>
         <FormTextField
           control={control}
           name="name"
