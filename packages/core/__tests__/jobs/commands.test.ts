@@ -5,7 +5,7 @@ import { createDuplicateJobDraft } from '../../src/jobs/drafts';
 import { IncompleteActiveJobError } from '../../src/jobs/errors';
 import { getJobDetail, getJobInput, listJobOrder, listJobSteps } from '../../src/jobs/queries';
 import { createBlankJob, type JobInput } from '../../src/jobs/schema';
-import { setStepCompleted, startJob } from '../../src/jobs/sessions';
+import { completeJob, setStepCompleted, startJob } from '../../src/jobs/sessions';
 import { insertJob, insertLocation, insertLocomotive, insertTrack } from '../support/records';
 import { createTestContext } from '../support/testContext';
 
@@ -72,6 +72,16 @@ test.each(['name', 'startLocationId', 'endLocationId'])('rejects a blank %s', as
   const { context, input, id } = await createJobContext();
 
   await expect(saveJob(context, { ...input, [field]: '' }, id)).rejects.toThrow(ZodError);
+});
+
+test('a Done job stays Done when it is edited', async () => {
+  const { context, database, input, id } = await createJobContext();
+  await startJob(context, id);
+  await completeJob(context, id);
+
+  await saveJob(context, { ...input, name: 'Ore Drag' }, id);
+
+  expect(await getJobDetail(database, id)).toMatchObject({ status: 'Done' });
 });
 
 test('rejects a track of another location', async () => {
