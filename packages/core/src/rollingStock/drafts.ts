@@ -1,6 +1,6 @@
 import { createBlankCar, type CarInput } from './schema';
 
-/** Starting values for a second car of the same kind, without what identifies the first. */
+/** Starting values for a copy of `source`, without its number and photos. */
 export function createDuplicateCarDraft(source: CarInput): CarInput {
   return { ...source, number: '', photos: [] };
 }

@@ -23,7 +23,7 @@ export interface SearchMatch {
   hasPdf?: boolean;
 }
 
-/** `selectRows` returns the matching rows in order, and `describeRow` puts one into words. */
+/** `selectRows` returns the matching rows in order, and `describeRow` maps a row to a SearchMatch. */
 function defineGroup<Tables, Name extends keyof Tables, Row>(
   selectRows: (database: Database, search: string) => SelectQueryBuilder<Tables, Name, Row>,
   describeRow: (row: Row) => SearchMatch,

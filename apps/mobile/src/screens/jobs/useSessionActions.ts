@@ -36,7 +36,7 @@ function useStatusCommand(
   };
 }
 
-/** The status changes of a stored job, each with the question that precedes it. */
+/** The status changes of a stored job, each with its confirmation dialog. */
 export function useSessionActions() {
   const { database } = useCoreContext();
   const { formatCount } = useFormatter();

@@ -10,7 +10,7 @@ import { BoxcarDrawing } from './BoxcarDrawing';
 import type { CarFormValues } from './carForm';
 import { DEFAULT_CAR_ICON, getCarTypeIcon } from './carTypes';
 
-/** The head of the editor, which follows the form's current values. */
+/** The editor's header, rendered from the current form values. */
 export function CarSummary({ control }: { control: Control<CarFormValues> }) {
   const thumbnailWidth = useIsNarrow() ? 88 : 112;
   const [reportingMark, number, carType, model, photos] = useWatch({

@@ -42,7 +42,7 @@ function GroupPreview({ preview, search }: { preview: SearchGroupPreview; search
 export function SearchScreen() {
   const [text, setText] = useState('');
   const search = text.trim();
-  // The result names its own search, because it stays on screen while the next one loads.
+  // The result includes its `search`, because it stays on screen while the next query loads.
   const query = useDatabaseQuery(['search', search], async (database) => ({
     search,
     previews: await searchAllGroups(database, search),

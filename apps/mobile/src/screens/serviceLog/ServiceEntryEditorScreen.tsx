@@ -14,15 +14,14 @@ import {
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
 import { useToday } from '../../data/useToday';
+import { DeleteMenu } from '../../forms/DeleteMenu';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { FormDateField } from '../../forms/FormDateField';
 import { FormTextField } from '../../forms/FormTextField';
 import { SaveFooter } from '../../forms/SaveFooter';
-import { useConfirmedDelete } from '../../forms/useConfirmedDelete';
 import { useRecordEditor } from '../../forms/useRecordEditor';
 import type { RouteProps } from '../../navigation/screenMap';
 import { Banner } from '../../ui/Banner';
-import { OverflowMenu } from '../../ui/OverflowMenu';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useShowToast } from '../../ui/Toast';
 import { NextDueField } from './NextDueField';
@@ -43,20 +42,11 @@ const COMMON_WORK = {
   car: ['Cleaned wheels', 'Checked couplers', 'Added weight', 'Replaced wheelsets'],
 };
 
-function EntryMenu({ id, date, onDeleted }: { id: string; date: string; onDeleted: () => void }) {
-  const recordName = `${useFormatter().formatCalendarDate(date)} entry`;
-  const deleteAction = useConfirmedDelete({
-    recordName,
-    deleteRecord: (context) => deleteServiceEntry(context, id),
-    onDeleted,
-  });
-  return <OverflowMenu title={recordName} actions={[deleteAction]} />;
-}
-
 type EntryEditorProps = ServiceEntryEditorParams & { initialValues: ServiceEntryInput };
 
 function ServiceEntryEditor({ owner, id, dueEntryId, initialValues }: EntryEditorProps) {
   const showToast = useShowToast();
+  const { formatCalendarDate } = useFormatter();
   const ownerName = useOwnerName(owner);
   const { form, isSaving, submitForm, leaveEditor } = useRecordEditor({
     schema: serviceEntryInputSchema,
@@ -77,7 +67,13 @@ function ServiceEntryEditor({ owner, id, dueEntryId, initialValues }: EntryEdito
       title={TITLE}
       subtitle={ownerName}
       actions={
-        id && <EntryMenu id={id} date={initialValues.date} onDeleted={() => leaveEditor()} />
+        id && (
+          <DeleteMenu
+            recordName={`${formatCalendarDate(initialValues.date)} entry`}
+            deleteRecord={(context) => deleteServiceEntry(context, id)}
+            onDeleted={() => leaveEditor()}
+          />
+        )
       }
     >
       <ScrollContent>
