@@ -2,6 +2,7 @@ import type { ItemKind } from '../inventory/schema';
 import { MAX_SHORT_ADDRESS, type Availability, type Locomotive } from '../locomotives/schema';
 import type { Car } from '../rollingStock/schema';
 import type { TaskStatus } from '../tasks/schema';
+import type { Formatter } from './formatter';
 import { joinParts } from './joinParts';
 
 export const AVAILABILITY_LABELS: Record<Availability, string> = {
@@ -34,6 +35,20 @@ export function formatLocomotiveName(
 
 export function formatCarName(car: Pick<Car, 'reportingMark' | 'number'>): string {
   return joinParts([car.reportingMark, car.number], ' ');
+}
+
+export function formatCarLength(
+  { lengthScaleFeet }: Pick<Car, 'lengthScaleFeet'>,
+  { formatNumber }: Formatter,
+): string | null {
+  return lengthScaleFeet === null ? null : `${formatNumber(lengthScaleFeet)} ft`;
+}
+
+export function formatCarCapacity(
+  { capacity, capacityUnit }: Pick<Car, 'capacity' | 'capacityUnit'>,
+  { formatNumber }: Formatter,
+): string | null {
+  return capacity === null ? null : joinParts([formatNumber(capacity), capacityUnit], ' ');
 }
 
 /** Pads a long address below 128 as throttles do: long 0025 and short 25 are different addresses. */

@@ -1,7 +1,6 @@
 import type { CarColumnKey, CarListRow } from '@yardbook/core/rollingStock/queries';
 import type { Formatter } from '@yardbook/core/text/formatter';
-import { joinParts } from '@yardbook/core/text/joinParts';
-import { formatCarName } from '@yardbook/core/text/labels';
+import { formatCarCapacity, formatCarLength, formatCarName } from '@yardbook/core/text/labels';
 import type { TableColumn } from '../../ui/table/columns';
 import type { RowDecoration } from '../../ui/table/TableRow';
 import { getCarTypeIcon } from './carTypes';
@@ -11,7 +10,7 @@ type CarColumn = TableColumn<CarListRow, CarColumnKey>;
 
 /** Omits the NMRA column when the layout's scale has no weight standard. */
 export function createCarColumns(formatter: Formatter, hasWeightStandard: boolean): CarColumn[] {
-  const { formatNumber, formatWeight } = formatter;
+  const { formatWeight } = formatter;
   const columns: CarColumn[] = [
     {
       key: 'car',
@@ -54,8 +53,7 @@ export function createCarColumns(formatter: Formatter, hasWeightStandard: boolea
       title: 'Length',
       defaultWidth: 80,
       isNumeric: true,
-      getText: ({ lengthScaleFeet }) =>
-        lengthScaleFeet === null ? null : `${formatNumber(lengthScaleFeet)} ft`,
+      getText: (car) => formatCarLength(car, formatter),
     },
     {
       key: 'buildYear',
@@ -70,8 +68,7 @@ export function createCarColumns(formatter: Formatter, hasWeightStandard: boolea
       title: 'Capacity',
       defaultWidth: 104,
       isNumeric: true,
-      getText: ({ capacity, capacityUnit }) =>
-        capacity === null ? null : joinParts([formatNumber(capacity), capacityUnit], ' '),
+      getText: (car) => formatCarCapacity(car, formatter),
     },
     { key: 'loads', title: 'Loads', defaultWidth: 200, getText: (car) => car.loads.join(', ') },
     { key: 'model', title: 'Model', defaultWidth: 180, getText: (car) => car.model },

@@ -1,6 +1,5 @@
 import type { Formatter } from '../../text/formatter';
-import { joinParts } from '../../text/joinParts';
-import { formatCarName } from '../../text/labels';
+import { formatCarCapacity, formatCarLength, formatCarName } from '../../text/labels';
 import {
   formatFilter,
   formatOptional,
@@ -36,18 +35,15 @@ function listMatchingCars({ database, filters }: ReportSource) {
   return query.orderBy('sortKey').orderBy('id').execute();
 }
 
-function createCarFormatters({ formatNumber, formatWeight }: Formatter) {
+function createCarFormatters(formatter: Formatter) {
+  const { formatWeight } = formatter;
   return {
     formatEmptyWeight: (car: CarRow) =>
       formatOptional(car.emptyWeight, (weight) => formatWeight(weight, car.weightUnit)),
     formatLoadedWeight: (car: CarRow) =>
       formatOptional(car.loadedWeight, (weight) => formatWeight(weight, car.weightUnit)),
-    formatLength: (car: CarRow) =>
-      formatOptional(car.lengthScaleFeet, (feet) => `${formatNumber(feet)} ft`),
-    formatCapacity: (car: CarRow) =>
-      formatOptional(car.capacity, (amount) =>
-        joinParts([formatNumber(amount), car.capacityUnit], ' '),
-      ),
+    formatLength: (car: CarRow) => formatCarLength(car, formatter),
+    formatCapacity: (car: CarRow) => formatCarCapacity(car, formatter),
     formatLoads: (car: CarRow) => car.loads.join(', '),
   };
 }
