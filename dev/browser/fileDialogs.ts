@@ -38,6 +38,10 @@ export const browserImagePicker: ImagePicker = {
   takePhoto: () => pickImages({ multiple: false }),
   pickPhotos: () => pickImages({ multiple: true }),
   getPendingImages: () => Promise.resolve([]),
+  deletePickedImage({ uri }) {
+    URL.revokeObjectURL(uri);
+    return Promise.resolve();
+  },
 };
 
 export const browserDocumentPicker: DocumentPicker = {

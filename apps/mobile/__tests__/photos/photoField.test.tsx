@@ -92,6 +92,17 @@ test('adds the readable photos of a pick and reports the others', async () => {
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1, cover' })).toBeOnTheScreen();
 });
 
+test('deletes the picker’s copy of every image, readable or not', async () => {
+  const { services } = await openLocomotivePhotos(0);
+  const images = [await createPickedFile(Buffer.from('text')), await createPickedImage()];
+  services.imagePicker.pickPhotos.mockResolvedValue({ status: 'picked', images });
+
+  await pressButton('Choose photos');
+  await screen.findByText('1 of 2 photos not added');
+
+  expect(services.imagePicker.deletePickedImage.mock.calls.flat()).toEqual(images);
+});
+
 test('names the limit when a photo is too large', async () => {
   const { services } = await openLocomotivePhotos(0);
   const images = [{ ...(await createPickedImage()), byteCount: 150_000_001 }];

@@ -1,6 +1,7 @@
+import { Paths } from 'expo-file-system';
 import * as ExpoImagePicker from 'expo-image-picker';
 import { imagePicker } from '../../src/platform/imagePicker';
-import { createNativeError } from './nativeFixtures';
+import { createFile, createNativeError } from './nativeFixtures';
 
 jest.mock('expo-image-picker');
 
@@ -106,4 +107,12 @@ describe('getPendingImages', () => {
 
     await expect(imagePicker.getPendingImages()).rejects.toThrow('ERR_WRITE: ENOSPC');
   });
+});
+
+test('deletePickedImage deletes the cached copy', async () => {
+  const cachedFile = createFile(Paths.cache, 'ImagePicker/a.jpeg', [1]);
+
+  await imagePicker.deletePickedImage({ uri: cachedFile.uri, byteCount: 1 });
+
+  expect(cachedFile.exists).toBe(false);
 });

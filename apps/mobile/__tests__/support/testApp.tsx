@@ -22,6 +22,7 @@ function createDeviceMocks({ files }: CoreContext) {
       takePhoto: jest.fn().mockResolvedValue({ status: 'cancelled' }),
       pickPhotos: jest.fn().mockResolvedValue({ status: 'cancelled' }),
       getPendingImages: jest.fn().mockResolvedValue([]),
+      deletePickedImage: jest.fn().mockResolvedValue(undefined),
     },
     documentPicker: {
       pickDocument: jest.fn().mockResolvedValue(null),

@@ -12,7 +12,7 @@ function yieldToEventLoop(): Promise<void> {
 }
 
 /** Runs a synchronous native call so that an exception becomes a rejection. */
-function runAsync<T>(callback: () => T): Promise<T> {
+export function runAsync<T>(callback: () => T): Promise<T> {
   return new Promise((resolve) => resolve(callback()));
 }
 

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -7,6 +8,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import type { ImagePicker, ImagePickResult, PickedImage } from '../services/types';
+import { runAsync } from './fileStore';
 import { hasErrorCode } from './nativeErrors';
 
 // Quality 1 skips the picker's own full-size decode. Photo intake re-encodes every image.
@@ -53,4 +55,7 @@ export const imagePicker: ImagePicker = {
       throw new Error(`Pending image pick failed with ${result.code}: ${result.message}`);
     return listPickedImages(result);
   },
+
+  // Every URI is a full-size copy in the cache, with location metadata, that the picker never deletes.
+  deletePickedImage: ({ uri }) => runAsync(() => new File(uri).delete()),
 };

@@ -22,6 +22,8 @@ export interface ImagePicker {
   pickPhotos(): Promise<ImagePickResult>;
   /** Returns, once, the images picked while Android had destroyed the app's activity. */
   getPendingImages(): Promise<PickedImage[]>;
+  /** Deletes the picker's own copy of `image`. The photo library is not changed. */
+  deletePickedImage(image: PickedImage): Promise<void>;
 }
 
 export interface PickedDocument {
