@@ -1,7 +1,6 @@
 import type { CoreContext } from '../context';
-import { FileTooLargeError } from '../errors';
+import { checkMediaSize } from '../files/checkMediaSize';
 import { deleteReleasedFiles } from '../files/cleanup';
-import { MAX_MEDIA_FILE_BYTES } from '../limits';
 import { createProgressReporter, type OperationOptions } from '../progress';
 import { decodePhoto, savePhotoFiles } from './photoFiles';
 import { listPhotoPaths } from './photoPaths';
@@ -51,8 +50,7 @@ export async function ingestPhotos(
   try {
     for (const [index, { uri, byteCount }] of sources.entries()) {
       try {
-        if (byteCount !== null && byteCount > MAX_MEDIA_FILE_BYTES)
-          throw new FileTooLargeError(byteCount, MAX_MEDIA_FILE_BYTES);
+        checkMediaSize(byteCount);
         photos.push(await ingestPhoto(context, uri));
       } catch (error) {
         errors.push(error);

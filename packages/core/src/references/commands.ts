@@ -1,9 +1,8 @@
 import type { CoreContext } from '../context';
 import { upsertRecord } from '../database/writeRecords';
-import { FileTooLargeError } from '../errors';
+import { checkMediaSize } from '../files/checkMediaSize';
 import { deleteReleasedFiles } from '../files/cleanup';
 import { PDF_DIRECTORY, sanitizeFileName, TEMPORARY_DIRECTORY } from '../files/paths';
-import { MAX_MEDIA_FILE_BYTES } from '../limits';
 import { createProgressReporter, type OperationOptions } from '../progress';
 import { InvalidPdfError } from './errors';
 import { hasPdfHeader } from './pdfFiles';
@@ -27,11 +26,6 @@ export async function saveReference(
   return id;
 }
 
-function checkFileSize(byteCount: number | null): void {
-  if (byteCount !== null && byteCount > MAX_MEDIA_FILE_BYTES)
-    throw new FileTooLargeError(byteCount, MAX_MEDIA_FILE_BYTES);
-}
-
 function createTitle(fileName: string): string {
   return (
     fileName
@@ -49,11 +43,11 @@ export async function addPdfReference(
 ): Promise<string> {
   const { files } = context;
   const reportProgress = createProgressReporter(options);
-  checkFileSize(byteCount);
+  checkMediaSize(byteCount);
   const fileUri = `${PDF_DIRECTORY}/${context.createId()}.pdf`;
   try {
     await files.copyExternalFile(uri, fileUri);
-    checkFileSize(await files.getFileSize(fileUri));
+    checkMediaSize(await files.getFileSize(fileUri));
     if (!(await hasPdfHeader(files, fileUri))) throw new InvalidPdfError(name);
     await reportProgress(1);
     const title = createTitle(name);
