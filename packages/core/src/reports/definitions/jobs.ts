@@ -15,23 +15,6 @@ import { defineTable, type Column, type Table } from '../engine/table';
 
 type JobLocomotive = JobDetail['locomotives'][number];
 
-function createRouteColumns(style: 'body' | 'subheading'): Column<JobListRow>[] {
-  return [
-    {
-      heading: 'From',
-      style,
-      getText: (job) => job.startLocationName,
-      getDetail: (job) => job.startTrackName,
-    },
-    {
-      heading: 'To',
-      style,
-      getText: (job) => job.endLocationName,
-      getDetail: (job) => job.endTrackName,
-    },
-  ];
-}
-
 export async function loadJobList(source: ReportSource): Promise<ReportContent> {
   const { database, formatter, filters } = source;
   const jobs = await listJobs(database, { status: filters.jobStatus });
@@ -39,7 +22,16 @@ export async function loadJobList(source: ReportSource): Promise<ReportContent> 
     columns: [
       { heading: 'Job', width: 170, style: 'strong', getText: (job) => job.name },
       { heading: 'Status', width: 60, getText: (job) => job.status },
-      ...createRouteColumns('body'),
+      {
+        heading: 'From',
+        getText: (job) => job.startLocationName,
+        getDetail: (job) => job.startTrackName,
+      },
+      {
+        heading: 'To',
+        getText: (job) => job.endLocationName,
+        getDetail: (job) => job.endTrackName,
+      },
       {
         heading: 'Locomotives',
         getText: (job) => job.locomotives.map(formatLocomotiveName).join('\n'),
@@ -90,6 +82,13 @@ function formatKeys({ labeledKeys }: JobLocomotive): string {
     .join('\u00a0· ');
 }
 
+const ROUTE_COLUMNS: Column<JobDetail>[] = [
+  { heading: 'From', style: 'subheading', getText: (job) => job.startLocationName },
+  { heading: 'Track', style: 'large', getText: (job) => job.startTrackName },
+  { heading: 'To', style: 'subheading', getText: (job) => job.endLocationName },
+  { heading: 'Track', style: 'large', getText: (job) => job.endTrackName },
+];
+
 const LOCOMOTIVE_COLUMNS: Column<JobLocomotive>[] = [
   {
     heading: 'Locomotive',
@@ -127,8 +126,9 @@ function createJobTables(job: JobDetail): Table[] {
       columns: [{ heading: '', style: 'heading', getText: () => job.name }],
       groups: [{ records: [job] }],
       getNote: () => job.description,
+      noteStyle: 'large',
     }),
-    defineTable({ columns: createRouteColumns('subheading'), groups: [{ records: [job] }] }),
+    defineTable({ columns: ROUTE_COLUMNS, groups: [{ records: [job] }] }),
     defineTable({ columns: LOCOMOTIVE_COLUMNS, groups: [{ records: job.locomotives }] }),
     defineTable({ columns: STEP_COLUMNS, groups: [{ records: steps }] }),
     CREW_TABLE,

@@ -36,6 +36,7 @@ interface TableDefinition<T> {
   groups: readonly Group<T>[];
   /** Text under a record, across its columns. */
   getNote?: (record: T) => Text;
+  noteStyle?: TextStyle;
   total?: Total;
   isCompact?: boolean;
 }
@@ -105,7 +106,7 @@ function createTotalRow<T>(
 }
 
 function* generateRows<T>(table: TableDefinition<T>, columns: readonly SizedColumn<T>[]) {
-  const { groups, getNote, total, isCompact } = table;
+  const { groups, getNote, noteStyle = 'caption', total, isCompact } = table;
   const cellFactories = columns.map(createCellFactory);
   // The first text column names the record, and its note starts there.
   const nameIndex = columns.findIndex((column) => column.getText);
@@ -132,7 +133,7 @@ function* generateRows<T>(table: TableDefinition<T>, columns: readonly SizedColu
         { keepsWithNext: keepsWithNext || Boolean(note), continuedName: heading },
       );
       if (note)
-        yield createRow('note', [...indentCells, createTextCell(note, 'caption', noteColumns)], {
+        yield createRow('note', [...indentCells, createTextCell(note, noteStyle, noteColumns)], {
           keepsWithNext,
           continuedName: columns[nameIndex]?.getText?.(record) ?? undefined,
         });
