@@ -79,7 +79,6 @@ const useStyles = createStylesHook((colors) => ({
   sourceButton: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     padding: spacing.md,
     borderRadius: radii.card,

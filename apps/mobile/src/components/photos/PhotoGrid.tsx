@@ -84,8 +84,8 @@ export function PhotoGrid({ photos, onOpen, onReorder }: PhotoGridProps) {
 const useStyles = createStylesHook((colors) => ({
   coverBadge: {
     position: 'absolute',
-    left: 6,
-    bottom: 6,
+    top: spacing.xs,
+    left: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.full,

@@ -58,6 +58,7 @@ function PhotoEditor({ photo, onEdited }: PhotoEditorProps) {
       <DarkScreen title={TITLE}>
         <Fill style={styles.missing}>
           <MissingPhoto message="Its original file can’t be read, so it can’t be edited." />
+          <Button label="Go back" variant="secondary" onPress={() => leaveEditor()} />
         </Fill>
       </DarkScreen>
     );

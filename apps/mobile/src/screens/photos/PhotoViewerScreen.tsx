@@ -80,7 +80,7 @@ export function PhotoViewerScreen({ route }: RouteProps<PhotoParams>) {
       <ScreenFooter>
         <Row>
           <Button
-            label={index === 0 ? 'Cover photo' : 'Make cover'}
+            label={index === 0 ? 'Cover' : 'Make cover'}
             icon={index === 0 ? 'check' : undefined}
             variant="secondary"
             isDisabled={index === 0}
