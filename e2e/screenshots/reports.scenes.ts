@@ -111,6 +111,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'too-long',
+    data: 'sample',
+    async reachState(page) {
+      await openOptions(page, 'Car cards');
+      // Oversized fonts pass the HTML limit much sooner than the large data set loads.
+      await page
+        .context()
+        .route(/Inter.*\.ttf/, (route) => route.fulfill({ body: Buffer.alloc(6_000_000) }));
+      await requestPreview(page, 'Too long for one PDF');
+    },
+  },
+  {
     name: 'photos-left-out',
     data: 'sample',
     async reachState(page) {

@@ -112,6 +112,16 @@ test('recovers from a failed PDF through Try again', async () => {
   expect(await screen.findByRole('button', { name: 'Print' })).toBeOnTheScreen();
 });
 
+test('refuses a report that is too long, before it reaches the printer', async () => {
+  const app = await createRosterApp();
+  app.services.readAssetBase64.mockResolvedValue('A'.repeat(7_500_000));
+
+  await pressButton('Preview');
+
+  expect(await screen.findByText('Too long for one PDF')).toBeOnTheScreen();
+  expect(app.services.printer.createPdf).not.toHaveBeenCalled();
+});
+
 test('keeps the file and says so when sharing is unavailable', async () => {
   const app = await createRosterApp();
   app.services.sharing.isAvailable.mockResolvedValue(false);

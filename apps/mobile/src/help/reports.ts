@@ -45,7 +45,7 @@ export const REPORTS_HELP: HelpPages<ReportsRoutes> = {
       },
       {
         heading: 'Weights and paper',
-        text: 'Car weights print in grams or ounces, whichever unit you entered them in. The paper size, Letter or A4, is remembered for every report and is also in Settings.',
+        text: 'Car weights all print in the unit you choose here, however you entered them. The paper size, Letter or A4, is remembered for every report and is also in Settings.',
       },
     ],
   },
@@ -57,6 +57,10 @@ export const REPORTS_HELP: HelpPages<ReportsRoutes> = {
       {
         heading: 'Long entries',
         text: 'An entry moves to the next page rather than break in two. Only one that is longer than a whole page carries over, marked “continued”. A card that overflows carries on to a second card.',
+      },
+      {
+        heading: 'Too long for one PDF',
+        text: 'A report of many hundreds of pages can be more than a phone can turn into one PDF. Use a filter to print it in parts.',
       },
       {
         heading: 'Nothing to print',

@@ -53,6 +53,6 @@ test('embeds at most 500 photos', async () => {
   expect(await countOmittedPhotos(503, 10)).toBe(3);
 });
 
-test('embeds at most 20 MB of photos', async () => {
-  expect(await countOmittedPhotos(6, 5_000_000)).toBe(2);
+test('embeds at most 8 MB of photos', async () => {
+  expect(await countOmittedPhotos(6, 2_000_000)).toBe(2);
 });

@@ -1,4 +1,5 @@
 import { OperationCancelledError } from '../../src/errors';
+import { ReportTooLargeError } from '../../src/reports/errors';
 import { createReportFileName } from '../../src/reports/fileName';
 import { renderReport } from '../../src/reports/renderReport';
 import { REPORT_TITLES, type ReportType } from '../../src/reports/request';
@@ -121,6 +122,16 @@ test('rejects once cancelled', async () => {
   await expect(
     renderReport(context, { type: 'inventory' }, TEST_SETTINGS, { signal: AbortSignal.abort() }),
   ).rejects.toThrow(OperationCancelledError);
+});
+
+test('rejects HTML above 15 MB, counted in UTF-8 bytes', async () => {
+  const context = await createTestContext();
+  await insertItem(context);
+  const fonts = { regular: 'é'.repeat(7_500_000), bold: '' };
+
+  await expect(
+    renderReport(context, { type: 'inventory' }, { ...TEST_SETTINGS, fonts }),
+  ).rejects.toThrow(ReportTooLargeError);
 });
 
 test('removes path characters from a file name', () => {

@@ -4,3 +4,13 @@ export class PdfCreationError extends Error {
     super(`PDF creation failed for ${pageCount} page(s): ${String(cause)}`, { cause });
   }
 }
+
+export class ReportTooLargeError extends Error {
+  constructor(
+    readonly pageCount: number,
+    byteCount: number,
+    maxByteCount: number,
+  ) {
+    super(`Report HTML of ${byteCount} bytes exceeds the limit of ${maxByteCount} bytes`);
+  }
+}

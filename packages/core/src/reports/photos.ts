@@ -5,9 +5,10 @@ import type { ProgressReporter } from '../progress';
 import { createPhotoLine, PHOTO_SIZE, type Line } from './engine/lines';
 import { COLUMN_GAP, type Column } from './engine/table';
 
-// The WebView holds the markup and can hold every decoded thumbnail, so both are bounded.
+/** Bounds the memory of the WebView, which can hold every decoded thumbnail. */
 export const MAX_REPORT_PHOTO_COUNT = 500;
-export const MAX_REPORT_PHOTO_BYTES = 20 * BYTES_PER_MEGABYTE;
+/** A third larger as base64, which leaves room for the rows within MAX_REPORT_HTML_BYTES. */
+export const MAX_REPORT_PHOTO_BYTES = 8 * BYTES_PER_MEGABYTE;
 
 export interface PhotographedRecord {
   thumbnailUri: string | null;

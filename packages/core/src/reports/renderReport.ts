@@ -1,6 +1,8 @@
+import { encodeUtf8 } from '../archive/utf8';
 import { toCalendarDate } from '../calendarDate';
 import type { CoreContext } from '../context';
 import { getLayout } from '../layout/queries';
+import { BYTES_PER_MEGABYTE } from '../limits';
 import type { Preferences } from '../preferences/schema';
 import { createProgressReporter, scaleProgress, type OperationOptions } from '../progress';
 import { createFormatter } from '../text/formatter';
@@ -17,6 +19,7 @@ import { paginateTables, type Frame } from './engine/paginate';
 import { getPageGeometry, PAGE_SIZES } from './engine/paper';
 import { renderDocument, type Page } from './engine/renderDocument';
 import type { ReportFonts } from './engine/stylesheet';
+import { ReportTooLargeError } from './errors';
 import { createReportFileName } from './fileName';
 import { loadReportPhotos } from './photos';
 import { REPORT_TITLES, type ReportRequest, type ReportType } from './request';
@@ -42,6 +45,12 @@ const CONTENT_LOADERS: Record<ReportType, (source: ReportSource) => Promise<Repo
 };
 
 const UNNAMED_LAYOUT = 'Model railroad';
+
+/**
+ * Android's WebView loads the HTML as a base64 data URL and drops one above 20 MiB (Chromium's
+ * `kMaxLengthOfDataURLString`), for which expo-print reports no error.
+ */
+export const MAX_REPORT_HTML_BYTES = 15 * BYTES_PER_MEGABYTE;
 
 /** The fraction of the progress that loading takes. */
 const LOADING_FRACTION = 0.5;
@@ -104,8 +113,12 @@ export async function renderReport(
     ]),
     pages,
   };
+  const html = renderDocument(reportDocument, geometry, fonts);
+  const byteCount = encodeUtf8(html).length;
+  if (byteCount > MAX_REPORT_HTML_BYTES)
+    throw new ReportTooLargeError(pages.length, byteCount, MAX_REPORT_HTML_BYTES);
   return {
-    html: renderDocument(reportDocument, geometry, fonts),
+    html,
     pageSize: PAGE_SIZES[preferences.paperSize],
     pageCount: pages.length,
     fileName: createReportFileName(title, content.subject ?? layout.name, today),

@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { BYTES_PER_MEGABYTE } from '@yardbook/core/limits';
+import { ReportTooLargeError } from '@yardbook/core/reports/errors';
+import { MAX_REPORT_HTML_BYTES } from '@yardbook/core/reports/renderReport';
 import { REPORT_TITLES, type ReportRequest } from '@yardbook/core/reports/request';
 import { joinParts } from '@yardbook/core/text/joinParts';
 import { PdfDocument } from '../../components/PdfDocument';
@@ -8,7 +11,6 @@ import { describeError } from '../../errors/describeError';
 import type { RouteProps } from '../../navigation/screenMap';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Divider } from '../../ui/Divider';
 import { EmptyView } from '../../ui/EmptyView';
 import { ErrorView } from '../../ui/ErrorView';
 import { ProgressIndicator } from '../../ui/ProgressIndicator';
@@ -56,6 +58,20 @@ function NoRowsView({ request: { type, filters = {} } }: { request: ReportReques
   );
 }
 
+function TooLongView({ pageCount }: { pageCount: number }) {
+  const navigation = useNavigation();
+  const { formatCount } = usePreferences().formatter;
+  return (
+    <EmptyView
+      picture="file-alert-outline"
+      title="Too long for one PDF"
+      message={`Its ${formatCount(pageCount, 'page')} would pass the limit of ${MAX_REPORT_HTML_BYTES / BYTES_PER_MEGABYTE} MB. Use a filter to print it in parts, or leave out the photos.`}
+    >
+      <Button label="Change filters" variant="secondary" onPress={() => navigation.goBack()} />
+    </EmptyView>
+  );
+}
+
 function ReportPreview({ request }: { request: ReportRequest }) {
   const { preferences, formatter } = usePreferences();
   const { query, fraction } = useReportPdf(request);
@@ -63,6 +79,12 @@ function ReportPreview({ request }: { request: ReportRequest }) {
   const pdf = query.data;
   const createAgain = () => void query.refetch();
 
+  if (query.error instanceof ReportTooLargeError)
+    return (
+      <Screen title={title}>
+        <TooLongView pageCount={query.error.pageCount} />
+      </Screen>
+    );
   if (query.isFetching || pdf === undefined || query.error)
     return (
       <Screen title={title}>
@@ -89,7 +111,6 @@ function ReportPreview({ request }: { request: ReportRequest }) {
       subtitle={joinParts([formatter.formatCount(pdf.pageCount, 'page'), preferences.paperSize])}
       actions={<SaveToDirectoryButton path={pdf.path} />}
     >
-      <Divider />
       <PdfDocument
         path={pdf.path}
         renderFailureActions={() => (
@@ -100,7 +121,7 @@ function ReportPreview({ request }: { request: ReportRequest }) {
         {pdf.omittedPhotoCount > 0 && (
           <Banner
             tone="caution"
-            message={`${formatter.formatCount(pdf.omittedPhotoCount, 'photo')} left out: missing, or past the limit for one report. A filter makes room for more.`}
+            message={`${formatter.formatCount(pdf.omittedPhotoCount, 'photo')} left out: missing, or past the limit for one report.`}
           />
         )}
         <PrintAndShareButtons path={pdf.path} />

@@ -24,7 +24,11 @@ export interface Cell {
 }
 
 export function createCell(lines: readonly Line[], columnSpan: number, align: Cell['align']): Cell {
-  const html = markup`<td class="${align}" colspan="${columnSpan}">${renderLines(lines)}</td>`;
+  // Most cells need no attributes, and omitting them keeps a long report small.
+  const html =
+    align === 'left' && columnSpan === 1
+      ? markup`<td>${renderLines(lines)}</td>`
+      : markup`<td class="${align}" colspan="${columnSpan}">${renderLines(lines)}</td>`;
   return { lines, columnSpan, align, height: sumHeights(lines), html };
 }
 
