@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { ArchiveError } from '../../src/archive/errors';
-import { FileTooLargeError, OperationCancelledError } from '../../src/errors';
+import {
+  FileTooLargeError,
+  InsufficientStorageError,
+  OperationCancelledError,
+} from '../../src/errors';
 import { ImportFileError } from '../../src/import/errors';
 import { openImportSource } from '../../src/import/importSource';
 import { createJpegBytes, createPickedFile, createZipBytes, reviewFile } from '../support/imports';
@@ -57,6 +61,15 @@ test('refuses a text file over 50 MB before copying it', async () => {
   await expect(openImportSource(await createTestContext(), file)).rejects.toBeInstanceOf(
     FileTooLargeError,
   );
+});
+
+test('refuses a file that is larger than the free space', async () => {
+  const context = await createTestContext();
+  const files = { ...context.files, getAvailableBytes: () => Promise.resolve(4) };
+
+  const opening = openImportSource({ ...context, files }, createPickedFile('Name\nKit'));
+
+  await expect(opening).rejects.toBeInstanceOf(InsufficientStorageError);
 });
 
 test('keeps no copy when reading is cancelled', async () => {

@@ -3,8 +3,8 @@ import { groupByKey } from '../arrays';
 import { toCalendarDate } from '../calendarDate';
 import type { CoreContext } from '../context';
 import type { Database } from '../database/tables';
-import { InsufficientStorageError } from '../errors';
 import { deleteReleasedFiles } from '../files/cleanup';
+import { assertFreeSpace } from '../files/freeSpace';
 import { PHOTO_DIRECTORY, sanitizeFileName, TEMPORARY_DIRECTORY } from '../files/paths';
 import type { ImportTarget } from '../import/schema';
 import { TARGET_FIELDS } from '../import/targets/targetFields';
@@ -121,10 +121,7 @@ export async function exportRecords(
   );
   const csvBytes = new TextEncoder().encode(csvText);
 
-  const requiredBytes = csvBytes.length + (photos?.byteCount ?? 0);
-  const availableBytes = await context.files.getAvailableBytes();
-  if (availableBytes !== null && requiredBytes > availableBytes)
-    throw new InsufficientStorageError(requiredBytes, availableBytes);
+  await assertFreeSpace(context.files, csvBytes.length + (photos?.byteCount ?? 0));
 
   const stem = `yardbook-${target}-${toCalendarDate(context.getNow())}`;
   const path = `${TEMPORARY_DIRECTORY}/${context.createId()}/${stem}.${format}`;

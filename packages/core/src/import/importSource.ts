@@ -1,8 +1,9 @@
 import { openArchive, type Archive } from '../archive/openArchive';
 import type { CoreContext } from '../context';
-import { FileTooLargeError, InsufficientStorageError } from '../errors';
+import { FileTooLargeError } from '../errors';
 import { deleteReleasedFiles } from '../files/cleanup';
 import type { FileStore } from '../files/fileStore';
+import { assertFreeSpace } from '../files/freeSpace';
 import { TEMPORARY_DIRECTORY } from '../files/paths';
 import { createProgressReporter, type OperationOptions } from '../progress';
 import { ImportFileError } from './errors';
@@ -40,9 +41,7 @@ async function assertCopyable(files: FileStore, { name, byteCount }: PickedFile)
   if (byteCount === null) return;
   if (TEXT_FILE_NAME.test(name) && byteCount > MAX_IMPORT_TEXT_BYTES)
     throw new FileTooLargeError(byteCount, MAX_IMPORT_TEXT_BYTES);
-  const availableBytes = await files.getAvailableBytes();
-  if (availableBytes !== null && byteCount > availableBytes)
-    throw new InsufficientStorageError(byteCount, availableBytes);
+  await assertFreeSpace(files, byteCount);
 }
 
 /** Resolves to null for a ZIP file. */
