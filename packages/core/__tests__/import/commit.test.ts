@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { CoreContext } from '../../src/context';
 import { OperationCancelledError } from '../../src/errors';
 import { commitImport } from '../../src/import/commit';
@@ -98,6 +99,16 @@ describe('commit', () => {
     await importFile(context, 'Name,Category\nA,TRACK\nB,Kits\nC,kits');
 
     expect(await listNames(context, 'Category')).toEqual(['Kits', 'Track']);
+  });
+
+  test('stores 28 function keys for each locomotive, each with a UUID of its own', async () => {
+    const context = await createTestContext();
+
+    await importFile(context, 'Road,Number,Model,F2\nBN,1,GP9,Horn\nBN,2,GP9,');
+
+    const keys = await context.database.selectFrom('FunctionKey').select('id').execute();
+    const uuids = keys.map(({ id }) => id).filter((id) => z.uuid().safeParse(id).success);
+    expect(new Set(uuids).size).toBe(56);
   });
 
   test('merges the rows of one location', async () => {

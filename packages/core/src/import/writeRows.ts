@@ -1,12 +1,12 @@
 import { splitIntoChunks } from '../arrays';
 import type { Database } from '../database/tables';
 import { insertRecords } from '../database/writeRecords';
-import { createFunctionKeyRecords } from '../locomotives/commands';
 import { createPhotoRecords } from '../photos/ownedPhotos';
 import type { PhotoDraft, PhotoOwner } from '../photos/schema';
 import type { ProgressReporter } from '../progress';
 import { createNameKey } from '../text/normalization';
 import type { ImportRecord } from './importRecord';
+import { insertFunctionKeys } from './insertFunctionKeys';
 import type { ImportBatch, ImportTarget } from './schema';
 import type { ImportedItem } from './targets/inventory';
 import { groupLocationRows, mergeLocationRows } from './targets/locations';
@@ -102,11 +102,8 @@ function writeLocomotives(context: WriteContext, rows: readonly StagedRow[]): Pr
       createdAt: batch.createdAt,
       updatedAt: batch.createdAt,
     }));
-    const functionKeys = chunk.flatMap(({ id, record }) =>
-      createFunctionKeyRecords(id, record.input.functionKeys, createId),
-    );
     await insertRecords(transaction, 'Locomotive', locomotives);
-    await insertRecords(transaction, 'FunctionKey', functionKeys);
+    await insertFunctionKeys(transaction, locomotives, createId);
     await insertPhotos(context, 'loco', chunk);
   });
 }
