@@ -80,6 +80,15 @@ export function evaluateRow(
   };
 }
 
+/** Equivalent to a non-empty `listRowWarnings`, without building the messages of every row. */
+export function hasRowWarning({
+  isStoredAlready,
+  repeatedRowNumber,
+  warnings,
+}: ReviewRow): boolean {
+  return isStoredAlready || repeatedRowNumber !== null || warnings.length > 0;
+}
+
 export function listRowWarnings(row: ReviewRow): string[] {
   const duplicateWarnings = [
     row.isStoredAlready && 'Looks like one that you already have.',

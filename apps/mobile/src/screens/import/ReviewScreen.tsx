@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { countIncludedRecords } from '@yardbook/core/import/commit';
 import { setRowsIncluded, type ImportReview } from '@yardbook/core/import/review';
-import { isBlockingRow, listRowWarnings, type ReviewRow } from '@yardbook/core/import/reviewRow';
+import { hasRowWarning, isBlockingRow, type ReviewRow } from '@yardbook/core/import/reviewRow';
 import { joinParts } from '@yardbook/core/text/joinParts';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -61,7 +61,7 @@ function groupRows({ rows }: ImportReview): Record<RowFilter, ReviewRow[]> {
     all: rows,
     errors: rows.filter(isBlockingRow),
     excluded: rows.filter(({ isIncluded }) => !isIncluded),
-    warnings: rows.filter((row) => row.isIncluded && listRowWarnings(row).length > 0),
+    warnings: rows.filter((row) => row.isIncluded && hasRowWarning(row)),
   };
 }
 
