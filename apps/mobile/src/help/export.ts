@@ -11,8 +11,8 @@ export const EXPORT_HELP: HelpPages<ExportRoutes> = {
         text: 'A CSV opens in Excel, Numbers and Google Sheets. A ZIP holds the same CSV and the photos. Choose a list, then share the file or save it to a folder. Yardbook can import either one again.',
       },
       {
-        heading: 'Apostrophes',
-        text: 'Some cells start with an apostrophe so that a spreadsheet leaves them alone: 0042 keeps its zeros, 4-8-4 doesn’t become a date, and nothing runs as a formula. Importing the file removes them.',
+        heading: 'Text stays text',
+        text: 'Excel leaves 0042 and 4-8-4 as they are, because each ends with an invisible tab. Text that starts with =, +, - or @ gets an apostrophe, so that it can’t run as a formula. Importing the file removes both.',
       },
       {
         heading: 'Not a backup',

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import type { CoreContext } from '../../src/context';
-import { OperationCancelledError } from '../../src/errors';
+import { InsufficientStorageError, OperationCancelledError } from '../../src/errors';
 import { exportRecords, type ExportRequest } from '../../src/export/exportRecords';
 import { createJpegBytes, createZipBytes, importFile } from '../support/imports';
 import { insertCar, insertItem, insertLocomotive } from '../support/records';
@@ -54,7 +54,9 @@ test('keeps Excel from converting a road number or a wheel arrangement', async (
   const context = await createTestContext();
   await insertLocomotive(context, { roadName: 'UP', roadNumber: '0844', model: '4-8-4' });
 
-  expect(await exportText(context, { target: 'locomotives' })).toContain("\r\nUP,'0844,'4-8-4,");
+  expect(await exportText(context, { target: 'locomotives' })).toContain(
+    '\r\nUP,"0844\t","4-8-4\t",',
+  );
 });
 
 test('names the file after its contents and the date', async () => {
@@ -100,6 +102,15 @@ test('reports photos whose files are gone', async () => {
   await context.files.deleteFile(fileUri);
 
   expect(await exportRecords(context, ZIP_REQUEST)).toMatchObject({ missingPhotoCount: 1 });
+});
+
+test('refuses a ZIP whose photos exceed the free space', async () => {
+  const context = await createContextWithPhotos();
+  const files = { ...context.files, getAvailableBytes: () => Promise.resolve(500) };
+
+  const exporting = exportRecords({ ...context, files }, ZIP_REQUEST);
+
+  await expect(exporting).rejects.toBeInstanceOf(InsufficientStorageError);
 });
 
 test('leaves no file when it is cancelled while writing the ZIP', async () => {

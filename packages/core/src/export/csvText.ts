@@ -32,7 +32,12 @@ export async function formatCsv(
   reportProgress: ProgressReporter,
 ): Promise<string> {
   const { default: parser } = await import('papaparse');
-  const options = { delimiter: separator === ',' ? ';' : ',', newline: '\r\n' };
+  const options = {
+    delimiter: separator === ',' ? ';' : ',',
+    newline: '\r\n',
+    // Some spreadsheets split an unquoted cell at a tab too.
+    quotes: (cell: string) => cell.includes('\t'),
+  };
   const parts = [parser.unparse([fields.map(formatHeader)], options)];
   const chunks = splitIntoChunks(rows, CHUNK_ROW_COUNT);
   for (const [index, chunk] of chunks.entries()) {

@@ -96,7 +96,7 @@ export async function readCsvRecords(
   let rowNumber = 0;
   const addRecord = (record: string[], error?: string) => {
     rowNumber += 1;
-    const cells = record.map((cell) => unescapeCellText(cell.trim()));
+    const cells = record.map(unescapeCellText);
     if (!cells.some(Boolean)) return;
     if (cells.slice(MAX_IMPORT_COLUMN_COUNT).some(Boolean))
       throw new ImportFileError('tooManyColumns');
