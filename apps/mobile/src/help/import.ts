@@ -60,7 +60,7 @@ export const IMPORT_HELP: HelpPages<ImportRoutes> = {
     sections: [
       {
         heading: 'Errors',
-        text: 'A red row can’t be imported as it is. Tap it to fix it, or untick it to leave it out. The ••• button includes or leaves out every row. A yellow note is only a warning.',
+        text: 'A red row can’t be imported as it is. Tap it to fix it, or uncheck it to leave it out. The ••• button includes or leaves out every row. A yellow note is only a warning.',
       },
       {
         heading: 'Missing photos',
@@ -68,7 +68,7 @@ export const IMPORT_HELP: HelpPages<ImportRoutes> = {
       },
       {
         heading: 'Rows that start left out',
-        text: 'Total rows start unticked. So do rows with the same name, or road and number, as something you already have, so that importing a file twice doesn’t double your list. Tick any that you want.',
+        text: 'Total rows and unused rows start unchecked. So do rows with the same name, or road and number, as something you already have, so that importing a file twice doesn’t double your list. Check any that you want.',
       },
       {
         heading: 'All or nothing',

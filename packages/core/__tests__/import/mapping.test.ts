@@ -155,6 +155,12 @@ describe('cars', () => {
     });
   });
 
+  test('moves a prototype weight in a column of model weights to the notes', async () => {
+    expect(await readRows('Mark,Number,Empty weight\nRDG,1,52300')).toMatchObject([
+      { emptyWeight: null, notes: 'Empty weight: 52300' },
+    ]);
+  });
+
   test('takes a unit from the cell before the header', async () => {
     expect(await readRows('Mark,Number,Weight (g)\nRDG,1,105\nRDG,2,3.8 oz')).toMatchObject([
       { emptyWeight: 105, weightUnit: 'g' },

@@ -113,6 +113,7 @@ describe('numbers', () => {
 describe('years', () => {
   test.each([
     ['1927', 1927],
+    ['1,927', 1927],
     ['10/1913', 1913],
     ['4-1934', 1934],
     ['11-18', 1918],
@@ -169,6 +170,10 @@ describe('reversible cell formats', () => {
       expect(unescapeCellText(escapeCellText(text))).toBe(text);
     });
     fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test.each(["'0734", '="0734"', '0734\t'])('unescapes the road number %j', (cell) => {
+    expect(unescapeCellText(cell)).toBe('0734');
   });
 
   test('parses any formatted function key', () => {

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 import { joinParts } from '../text/joinParts';
 import type { ColumnMapping } from './mapping';
-import type { ImportField } from './targets/field';
+import { splitNumberText, type ImportField } from './targets/field';
 import { isPlaceholder, parseBoolean, parseChoice, type Choices } from './values/keywords';
 import { isAmbiguous, listNumberReadings, selectReading } from './values/numbers';
-import { splitUnit, type ColumnUnit } from './values/units';
+import type { ColumnUnit } from './values/units';
 import { parseYear } from './values/years';
 
 /** The texts of one row, by field key. */
@@ -64,7 +64,7 @@ export class CellReader {
     const text = this.readValueText(fieldKey);
     if (text === '') return null;
     const field = this.fields.get(fieldKey);
-    const { numberText, unit } = splitUnit(text, field?.units);
+    const { numberText, unit } = splitNumberText(text, field);
     const readings = listNumberReadings(numberText, field?.type === 'integer');
     const value = selectReading(readings, this.getColumn(fieldKey)?.decimalSeparator ?? null);
     if (value !== null) return { value, unit };

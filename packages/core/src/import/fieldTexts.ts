@@ -18,7 +18,7 @@ function listMappedColumns(table: SourceTable, mapping: ImportMapping) {
     .sort((first, second) => first.nameRank - second.nameRank);
 }
 
-/** Returns a function that regroups a row's cells by field, as `mapping` specifies. */
+/** Returns a function that regroups a row's cells by field, as `mapping` specifies. Call it in row order. */
 export function createFieldTextCollector(table: SourceTable, mapping: ImportMapping) {
   const mappedColumns = listMappedColumns(table, mapping);
   const copiesRoadNumber = mapping.usesRoadNumberAsAddress && needsAddressAnswer(mapping);
@@ -35,12 +35,18 @@ export function createFieldTextCollector(table: SourceTable, mapping: ImportMapp
     return lines;
   }
 
+  let locationName = '';
   return (cells: readonly string[]): FieldTexts => {
     const texts: FieldTexts = {};
     for (const { index, key, joiner } of mappedColumns) {
       const text = cells[index];
       const previousText = texts[key];
       if (text) texts[key] = previousText ? previousText + joiner + text : text;
+    }
+    if (mapping.target === 'locations') {
+      // A merged cell is saved as its text in the first row and a blank in the others.
+      locationName = texts.name ?? locationName;
+      texts.name = locationName;
     }
     if (copiesRoadNumber && parseChoice(texts.control ?? '', CONTROL_CHOICES) !== 'DC')
       texts.dccAddress = texts.roadNumber ?? '';

@@ -1,4 +1,10 @@
-import { parseHeader, rankHeader, rankNamePart, type ParsedHeader } from './headers';
+import {
+  NAME_PART_KEYWORDS,
+  parseHeader,
+  rankHeader,
+  rankNamePart,
+  type ParsedHeader,
+} from './headers';
 import { IMPORT_TARGETS, type ImportTarget } from './schema';
 import { listColumnTexts, type SourceTable } from './sourceTable';
 import { MIN_PROTOTYPE_WEIGHT } from './targets/cars';
@@ -10,6 +16,8 @@ import { listNumberReadings } from './values/numbers';
 const SAMPLE_ROW_COUNT = 50;
 const DESCRIPTION_KEYWORDS = ['description', 'itemdescription', 'desc', 'beschreibung'];
 const PRODUCT_KEYWORDS = ['manufacturer', 'brand', 'mfg', 'partnumber', 'productcode', 'sku'];
+/** "933-3001" or "R3284". */
+const CATALOG_NUMBER = /^[a-z]{0,3}[ -]?\d[\d ./-]*[a-z]?$/i;
 
 interface Candidate {
   header: ParsedHeader;
@@ -48,16 +56,30 @@ function listMatches(candidates: Candidate[], field: ImportField): Candidate[] {
   return acceptsAllMatches ? matches : matches.slice(0, 1);
 }
 
-/** Chooses the columns that stand in for a missing name column. */
-function listNameSubstitutes(candidates: Candidate[]): Candidate[] {
+/** Returns the best column for each part of a name, so that "Car #" displaces a row counter "#". */
+function listNameParts(candidates: Candidate[]): Candidate[] {
+  return NAME_PART_KEYWORDS.flatMap((keywords) =>
+    keywords
+      .flatMap((keyword) => candidates.filter(({ header }) => header.keyword === keyword))
+      .slice(0, 1),
+  );
+}
+
+function hasOnlyCatalogNumbers({ sampleTexts }: Candidate): boolean {
+  return sampleTexts.length > 0 && sampleTexts.every((text) => CATALOG_NUMBER.test(text));
+}
+
+/** Chooses the columns of an item's name, which other columns compose when no header names it. */
+function listItemNameColumns(candidates: Candidate[], field: ImportField): Candidate[] {
   const filterByKeyword = (keywords: string[]) =>
     candidates.filter(({ header }) => keywords.includes(header.keyword));
-  const parts = candidates.filter(({ header }) => rankNamePart(header) >= 0);
+  const [description] = filterByKeyword(DESCRIPTION_KEYWORDS);
+  const [match] = listMatches(candidates, field);
+  if (match) return [description && hasOnlyCatalogNumbers(match) ? description : match];
+  const parts = listNameParts(candidates);
   const hasRoad = parts.some(({ header }) => rankNamePart(header) === 0);
   if (hasRoad && parts.length > 1) return parts;
-  const descriptions = filterByKeyword(DESCRIPTION_KEYWORDS);
-  if (descriptions.length > 0) return descriptions.slice(0, 1);
-  return [...filterByKeyword(PRODUCT_KEYWORDS), ...parts];
+  return description ? [description] : [...filterByKeyword(PRODUCT_KEYWORDS), ...parts];
 }
 
 /** Returns a field key, or null, for each column. */
@@ -70,9 +92,10 @@ export function guessFieldKeys(table: SourceTable, target: ImportTarget): (strin
     fieldKey: null,
   }));
   for (const field of TARGET_FIELDS[target]) {
-    let matches = listMatches(candidates, field);
-    if (matches.length === 0 && target === 'inventory' && field.key === 'name')
-      matches = listNameSubstitutes(candidates);
+    const isItemName = target === 'inventory' && field.key === 'name';
+    const matches = isItemName
+      ? listItemNameColumns(candidates, field)
+      : listMatches(candidates, field);
     for (const match of matches) match.fieldKey = field.key;
   }
   return candidates.map(({ fieldKey }) => fieldKey);

@@ -52,7 +52,7 @@ export function rankHeader(header: ParsedHeader, field: ImportField): number {
 }
 
 /** The order in which columns compose an item's name, as in "WM 0734 Hopper". */
-const NAME_PARTS = [
+export const NAME_PART_KEYWORDS = [
   ROAD_ALIASES,
   NUMBER_ALIASES,
   'model class',
@@ -61,7 +61,7 @@ const NAME_PARTS = [
 
 /** Returns -1 for a header that is not a usual part of a name. */
 export function rankNamePart({ keyword }: ParsedHeader): number {
-  return NAME_PARTS.findIndex((aliases) => aliases.includes(keyword));
+  return NAME_PART_KEYWORDS.findIndex((aliases) => aliases.includes(keyword));
 }
 
 export function isKnownHeader(text: string): boolean {
@@ -72,5 +72,5 @@ export function isKnownHeader(text: string): boolean {
 }
 
 export function isLineTotalHeader({ keyword }: ParsedHeader): boolean {
-  return /total|extended|gesamt/.test(keyword);
+  return /total|^ext|gesamt/.test(keyword);
 }

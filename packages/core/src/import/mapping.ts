@@ -6,10 +6,10 @@ import { guessFieldKeys } from './guessColumns';
 import { findHeaderUnit, isLineTotalHeader, parseHeader } from './headers';
 import type { ImportTarget } from './schema';
 import { listColumnTexts, type SourceTable } from './sourceTable';
-import { isNumberField, type ImportField } from './targets/field';
+import { isNumberField, splitNumberText, type ImportField } from './targets/field';
 import { findField, TARGET_FIELDS } from './targets/targetFields';
 import { analyzeSeparator, type DecimalSeparator } from './values/numbers';
-import { isLengthUnit, requiresScale, splitUnit, type ColumnUnit } from './values/units';
+import { isLengthUnit, requiresScale, type ColumnUnit } from './values/units';
 
 export interface ColumnMapping {
   /** Null for an unmapped column. */
@@ -76,7 +76,7 @@ function createColumnMapping(
   if (!isNumberField(field)) return { ...UNMAPPED_COLUMN, fieldKey: field.key };
   const header = parseHeader(column.header);
   const { separator, ambiguousText } = analyzeSeparator(
-    listColumnTexts(table, columnIndex).map((text) => splitUnit(text, field.units).numberText),
+    listColumnTexts(table, columnIndex).map((text) => splitNumberText(text, field).numberText),
     field.type === 'integer',
   );
   const formatUnit = column.fieldKey === field.key ? column.unit : undefined;

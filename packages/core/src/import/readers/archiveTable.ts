@@ -6,8 +6,8 @@ import { MAX_IMPORT_TEXT_BYTES } from '../limits';
 import type { SourceTable } from '../sourceTable';
 import { readLocomotiveFiles, readTable } from './readTable';
 
-/** Directories, and what macOS and Windows add to an archive. */
-const CLUTTER = /(^|[/\\])(__MACOSX[/\\]|\.[^/\\]+$|thumbs\.db$|desktop\.ini$|$)/i;
+/** Directories, and what macOS, Windows and Excel add to an archive. */
+const CLUTTER = /(^|[/\\])(__MACOSX[/\\]|(\.|~\$)[^/\\]+$|thumbs\.db$|desktop\.ini$|$)/i;
 /** The entries that identify an Excel, OpenDocument or Numbers file, or such a file itself. */
 const WORKBOOK = /^(xl\/workbook\.|mimetype$|index\/document\.iwa$)|\.(xlsx?|xlsm|ods|numbers)$/i;
 const WORD_DOCUMENT = /^\[content_types\]\.xml$/i;

@@ -1,5 +1,7 @@
+import { parseHeader } from '../headers';
 import type { ImportTarget } from '../schema';
 import type { SourceColumn, SourceRow, SourceTable } from '../sourceTable';
+import { findUnit, TRACK_LENGTH_SPELLINGS } from '../values/units';
 
 // The headers repeat and can be translated, so these layouts address columns by index.
 
@@ -12,6 +14,15 @@ interface Layout {
 }
 
 const TRACK_TYPES = ['spur', 'yard', 'C/I', 'staging'];
+
+/** A hand-kept track list can have the same first columns; JMRI writes no unit and no turnouts. */
+function isHandKeptTrackHeader(header: string): boolean {
+  const { keyword, suffix } = parseHeader(header);
+  return (
+    /^(turnouts|switches)$/.test(keyword) ||
+    (keyword.startsWith('length') && findUnit(suffix, TRACK_LENGTH_SPELLINGS) !== undefined)
+  );
+}
 
 const LAYOUTS: Layout[] = [
   {
@@ -53,6 +64,7 @@ const LAYOUTS: Layout[] = [
     ignoredTexts: {},
     matches: (headers, rows) =>
       headers.length >= 4 &&
+      !headers.some(isHandKeptTrackHeader) &&
       rows.every(
         ({ cells }) => TRACK_TYPES.includes(cells[2] ?? '') && /^\d+$/.test(cells[3] ?? ''),
       ),

@@ -5,8 +5,17 @@ import { listNumberReadings } from '../values/numbers';
 
 export const HEADER_SEARCH_ROW_COUNT = 20;
 
-const TOTAL_LABEL =
-  /^((grand|sub)[ -]?)?(totals?|sum|summe|gesamt|gesamtsumme|totaal)\b ?(value|items|cost)?:?$/i;
+const TOTAL_WORD = '(totals?|sum|summe|gesamt|gesamtsumme|totaal)';
+const TOTAL_SUBJECT =
+  '(value|cost|price|paid|spent|estimated|all|items|cars|locos|locomotives|rolling|collection|inventory|for|of)';
+/** "Subtotal – Tools", "Tools Total" and "Total estimated value", but not "Total Eclipse paint". */
+const TOTAL_LABEL = new RegExp(
+  `^(grand|sub)[ -]?total|(^| )${TOTAL_WORD}:?$|^${TOTAL_WORD} ?([-–:(]|${TOTAL_SUBJECT}\\b)`,
+  'i',
+);
+
+/** What a checkbox or a formula displays in an unused row of a spreadsheet. */
+const UNUSED_CELL = /^(false|[$€£]? *(-|0|0[.,]00) *€?|#(n\/a|div\/0!|value!))?$/i;
 
 const UNIT_LABEL =
   /^([([].{1,12}[)\]]|[$€£%]|usd|eur|gbp|pcs|ea|each|units?|-|k?g|oz|lbs?|[cm]?m|in|ft|hp|year)$/i;
@@ -42,6 +51,11 @@ function isTotalRow({ cells }: SourceRow): boolean {
   return filledCells.filter(isNumeric).length === filledCells.length - 1;
 }
 
+/** A filled first cell can be a name, even when it is "0". */
+function isUnusedRow({ cells }: SourceRow): boolean {
+  return cells[0] === '' && cells.every((text) => UNUSED_CELL.test(text));
+}
+
 function classifyRow(
   row: SourceRow,
   index: number,
@@ -51,6 +65,7 @@ function classifyRow(
   const { cells } = row;
   if (index === 0 && namedCount > 1 && cells.every((text) => text === '' || UNIT_LABEL.test(text)))
     return { ...row, exclusionReason: 'This looks like a row of units.' };
+  if (isUnusedRow(row)) return { ...row, exclusionReason: 'This looks like an unused row.' };
   if (isTotalRow(row)) return { ...row, exclusionReason: 'This looks like a total row.' };
   if (namedCount > 1 && headers.every((header, column) => header === (cells[column] ?? '')))
     return { ...row, exclusionReason: 'This row repeats the column names.' };

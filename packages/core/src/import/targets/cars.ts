@@ -30,6 +30,8 @@ const WEIGHT_UNIT_CHOICES: Choices<WeightUnit> = {
   oz: ['oz', 'ounce', 'ounces'],
 };
 
+const CAPACITY_UNIT = / *(t|tons?|tonnes?|lbs?|kg|gal|gallons|cu\.? ?ft|seats|passengers)\.?$/i;
+
 export const CAR_FIELDS: ImportField[] = [
   {
     key: 'reportingMark',
@@ -65,7 +67,13 @@ export const CAR_FIELDS: ImportField[] = [
     storedUnit: 'scaleFeet',
   },
   BUILD_YEAR_FIELD,
-  { key: 'capacity', label: 'Capacity', type: 'decimal', aliases: 'capy cap' },
+  {
+    key: 'capacity',
+    label: 'Capacity',
+    type: 'decimal',
+    aliases: 'capy cap',
+    suffixPattern: CAPACITY_UNIT,
+  },
   { key: 'capacityUnit', label: 'Capacity unit', type: 'text' },
   {
     key: 'loads',
@@ -104,6 +112,11 @@ function readWeights(reader: CellReader, defaultUnit: WeightUnit) {
   };
 }
 
+/** A unit in the capacity cell takes precedence over the unit column. */
+function readCapacityUnit(reader: CellReader): string {
+  return CAPACITY_UNIT.exec(reader.readText('capacity'))?.[1] ?? reader.readText('capacityUnit');
+}
+
 export function readCar(
   reader: CellReader,
   schema: z.ZodType<CarInput>,
@@ -118,7 +131,7 @@ export function readCar(
     lengthScaleFeet: readLength(reader, 'lengthScaleFeet', 'scaleFeet', mapping.scale),
     buildYear: reader.readYear('buildYear'),
     capacity: reader.readNumber('capacity'),
-    capacityUnit: reader.readText('capacityUnit'),
+    capacityUnit: readCapacityUnit(reader),
     loads: Array.from(new Set(splitList(reader.readText('loads')))),
     storageLocation: reader.readText('storageLocation'),
     photos: [],

@@ -1,5 +1,5 @@
 import type { Choices } from '../values/keywords';
-import type { SourceLengthUnit, UnitSpellings } from '../values/units';
+import { splitUnit, type SourceLengthUnit, type UnitSpellings } from '../values/units';
 
 export interface ImportField {
   key: string;
@@ -13,12 +13,22 @@ export interface ImportField {
   columnJoiner?: string;
   choices?: Choices;
   units?: UnitSpellings;
+  /** Matches a word that can follow the number and needs no conversion, as in "1750 hp". */
+  suffixPattern?: RegExp;
   /** The unit in which a length is stored. */
   storedUnit?: SourceLengthUnit;
 }
 
 export function isNumberField({ type }: ImportField): boolean {
   return type === 'integer' || type === 'decimal' || type === 'price';
+}
+
+/** Separates the number in a cell from its unit or suffix. */
+export function splitNumberText(text: string, field: ImportField | undefined) {
+  return splitUnit(
+    field?.suffixPattern ? text.replace(field.suffixPattern, '') : text,
+    field?.units,
+  );
 }
 
 export const NOTES_FIELD: ImportField = {
@@ -53,7 +63,8 @@ export const BUILD_YEAR_FIELD: ImportField = {
   aliases: 'built yearbuilt builddate builtdate datebuilt blt year baujahr',
 };
 
-export const ROAD_ALIASES = 'reportingmark reportingmarks roadname road railroad mark marks rr';
+export const ROAD_ALIASES =
+  'reportingmark reportingmarks roadname road railroad mark marks rr bahngesellschaft';
 export const NUMBER_ALIASES =
   'roadnumber roadno carnumber carno cabnumber loconumber enginenumber unitnumber runningnumber ' +
-  'number no num nr betriebsnummer';
+  'runningno number no num nr betriebsnummer';

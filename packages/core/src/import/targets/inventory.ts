@@ -45,6 +45,7 @@ export const INVENTORY_FIELDS: ImportField[] = [
     label: 'Quantity',
     type: 'integer',
     aliases: 'qty quan count onhand qtyonhand instock stock pcs pieces anzahl menge stuck quantite',
+    suffixPattern: / *(pcs?|pieces?|ea|x)\.?$/i,
   },
   {
     key: 'unitValue',
@@ -54,7 +55,7 @@ export const INVENTORY_FIELDS: ImportField[] = [
       'unitvalue valueeach unitprice priceeach priceperitem priceperunit unitcost costeach each ' +
       'currentvalue estimatedvalue price purchaseprice pricepaid cost paid einzelpreis preis wert ' +
       'prix linetotal linetotalprice totalvalue totalprice totalcost total extendedprice subtotal ' +
-      'gesamtpreis',
+      'extendedcost extendedvalue extprice extcost totalpaid pricepaidtotal pricetotal gesamtpreis',
   },
   STORAGE_LOCATION_FIELD,
   {

@@ -24,7 +24,7 @@ export interface ImportedLocationRow {
 const TRACK_TYPE_CHOICES: Choices<TrackInput['type']> = {
   Main: ['Main', 'main line'],
   Siding: ['Siding', 'passing siding', 'runaround', 'interchange', 'C/I'],
-  Spur: ['Spur', 'industry'],
+  Spur: ['Spur', 'industry', 'team track'],
   Yard: ['Yard'],
   Staging: ['Staging', 'fiddle yard'],
 };

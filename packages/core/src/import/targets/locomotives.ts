@@ -9,7 +9,7 @@ import { AVAILABILITY_LABELS } from '../../text/labels';
 import type { CellReader } from '../cellReader';
 import type { ImportMapping } from '../mapping';
 import { parseFunctionKey } from '../values/functionKeyText';
-import type { Choices } from '../values/keywords';
+import { parseChoice, type Choices } from '../values/keywords';
 import {
   BUILD_YEAR_FIELD,
   NOTES_FIELD,
@@ -26,7 +26,7 @@ export interface ImportedLocomotive {
 
 export const CONTROL_CHOICES: Choices<Control> = {
   DCC: ['DCC', 'digital', 'DCC sound', 'DCC fitted', 'DCC equipped', 'yes', 'y', 'true', 'x'],
-  DC: ['DC', 'analog', 'analogue', 'DCC ready', 'no', 'n', 'false'],
+  DC: ['DC', 'analog', 'analogue', 'DCC ready', 'ready', 'no', 'n', 'false'],
 };
 
 const AVAILABILITY_CHOICES: Choices<Availability> = {
@@ -70,7 +70,13 @@ export const LOCOMOTIVE_FIELDS: ImportField[] = [
     aliases: 'mfg mfr brand maker make hersteller',
   },
   BUILD_YEAR_FIELD,
-  { key: 'horsepower', label: 'Horsepower', type: 'integer', aliases: 'hp' },
+  {
+    key: 'horsepower',
+    label: 'Horsepower',
+    type: 'integer',
+    aliases: 'hp',
+    suffixPattern: / *hp$/i,
+  },
   {
     key: 'control',
     label: 'Control',
@@ -112,8 +118,9 @@ export const LOCOMOTIVE_FIELDS: ImportField[] = [
 const PADDED_ADDRESS = /^0\d{3}$/;
 
 function readControl(reader: CellReader) {
+  const isMarkedDc = parseChoice(reader.readText('dccAddress'), CONTROL_CHOICES) === 'DC';
   // Address 0 selects an analog locomotive on a DCC system.
-  const dccAddress = reader.readNumber('dccAddress') || null;
+  const dccAddress = isMarkedDc ? null : reader.readNumber('dccAddress') || null;
   const control = reader.readChoice('control', CONTROL_CHOICES) ?? (dccAddress ? 'DCC' : 'DC');
   if (control === 'DC' && dccAddress) {
     reader.addWarning('dccAddress', 'goes to the notes, because the locomotive is DC');

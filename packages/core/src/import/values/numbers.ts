@@ -13,6 +13,9 @@ const LEADING_CURRENCY = new RegExp(`^(-?)${CURRENCY} *`);
 const TRAILING_CURRENCY = new RegExp(`${CURRENCY}$`);
 /** German price tags write "12,-" for a whole amount. */
 const DASH_FRACTION = /[.,][-–]{1,2}$/;
+/** Excel's accounting format writes zero as "$ -". */
+const ACCOUNTING_ZERO = /^([$€£] *-|- *€)$/;
+const MIXED_FRACTION = /^(\d{1,6}) ([1-9]\d?)\/(2|4|8|16|32)$/;
 const MAX_NUMBER_LENGTH = 60;
 
 // A grouped integer part has no leading zero, so "0.125" and "1234.567" have only one reading.
@@ -38,8 +41,17 @@ function convertDigits(digits: string, isInteger: boolean, otherValue: number): 
   return isInteger && !Number.isInteger(value) && Number.isInteger(otherValue) ? null : value;
 }
 
+/** Parses the forms that have no separator. Returns null for any other text. */
+function parseUnseparatedNumber(text: string): number | null {
+  if (DIGITS_ONLY.test(text)) return Number(text);
+  if (ACCOUNTING_ZERO.test(text)) return 0;
+  const fraction = MIXED_FRACTION.exec(text);
+  return fraction && Number(fraction[1]) + Number(fraction[2]) / Number(fraction[3]);
+}
+
 export function listNumberReadings(text: string, isInteger: boolean): NumberReadings {
-  if (DIGITS_ONLY.test(text)) return { withPoint: Number(text), withComma: Number(text) };
+  const value = parseUnseparatedNumber(text);
+  if (value !== null) return { withPoint: value, withComma: value };
   if (text.length > MAX_NUMBER_LENGTH) return { withPoint: null, withComma: null };
   const bareText = removeDecoration(text);
   const pointDigits = POINT_NUMBER.test(bareText) ? bareText.replace(/[, '’]/g, '') : 'NaN';

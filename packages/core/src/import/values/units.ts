@@ -74,6 +74,7 @@ export function findUnit(text: string, spellings: UnitSpellings): ColumnUnit | u
 }
 
 const NUMBER_WITH_SUFFIX = /^(.{0,40}\d) ?(\D{1,15})$/;
+const FEET_AND_INCHES = /^(\d{1,4})['’][ -]?(\d{1,2})["”]?$/;
 
 /** Splits "4.4 oz". Text without a known unit is returned whole. */
 export function splitUnit(
@@ -81,6 +82,8 @@ export function splitUnit(
   spellings: UnitSpellings | undefined,
 ): { numberText: string; unit?: ColumnUnit } {
   if (!spellings) return { numberText: text };
+  const [, feet, inches] = FEET_AND_INCHES.exec(text) ?? [];
+  if (feet) return splitUnit(`${Number(feet) + Number(inches) / INCHES_PER_FOOT} ft`, spellings);
   const [, numberText = '', suffix = ''] = NUMBER_WITH_SUFFIX.exec(text) ?? [];
   const unit = findUnit(suffix, spellings);
   return unit ? { numberText, unit } : { numberText: text };

@@ -2,7 +2,8 @@ const MONTH = '(?:0?[1-9]|1[0-2]|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|
 const SEPARATOR = '[-/. ,]{1,2}';
 const DAY_OR_MONTH = `(?:\\d{1,2}|${MONTH})`;
 
-const YEAR_ONLY = /^(\d{4})(?:[.,]0+)?$/;
+/** A spreadsheet's number format can turn 1941 into "1,941" or "1941.00". */
+const YEAR_ONLY = /^(\d[,. ]?\d{3})(?:[.,]0+)?$/;
 const YEAR_LAST = new RegExp(`^(?:${DAY_OR_MONTH}${SEPARATOR}){1,2}(\\d{4})$`, 'i');
 const YEAR_FIRST = /^(\d{4})(?:[-/.]\d{1,2}){1,2}(?:[T ][\d:.]+Z?)?$/;
 const TWO_DIGIT_YEAR = new RegExp(`^(?:${MONTH}[-/ ])?(\\d{2})$`, 'i');
@@ -15,7 +16,7 @@ interface ParsedYear {
 }
 
 export function parseYear(text: string): ParsedYear | null {
-  const yearOnly = YEAR_ONLY.exec(text)?.[1];
+  const yearOnly = YEAR_ONLY.exec(text)?.[1]?.replace(/\D/, '');
   if (yearOnly) return { year: Number(yearOnly), isCenturyAssumed: false, hasMonth: false };
   const fullYear = (YEAR_LAST.exec(text) ?? YEAR_FIRST.exec(text))?.[1];
   if (fullYear) return { year: Number(fullYear), isCenturyAssumed: false, hasMonth: true };
