@@ -3,6 +3,7 @@ import JSZip from 'jszip';
 import { execFileSync } from 'node:child_process';
 import { ArchiveError, CorruptArchiveError, NotAnArchiveError } from '../../src/archive/errors';
 import { openArchive } from '../../src/archive/openArchive';
+import { METHOD_DEFLATE } from '../../src/archive/zipFormat';
 import { FileTooLargeError, OperationCancelledError } from '../../src/errors';
 import { createProgressReporter } from '../../src/progress';
 import { flipBit, getSystemPath } from '../support/archives';
@@ -138,6 +139,18 @@ describe('extractEntry', () => {
     ).rejects.toThrow(OperationCancelledError);
     await archive.close();
   });
+});
+
+test('rejects a deflated entry that inflates to other bytes of the declared size', async () => {
+  const original = await generateZip('a', CSV_TEXT, { compression: 'DEFLATE' });
+  const altered = await generateZip('a', CSV_TEXT.replace('4', '5'), { compression: 'DEFLATE' });
+  const originalCrc32 = original.readUInt32LE(original.indexOf(CENTRAL_HEADER_SIGNATURE) + 16);
+  altered.writeUInt32LE(originalCrc32, altered.indexOf(CENTRAL_HEADER_SIGNATURE) + 16);
+  const { archive, entry } = await openFirstEntry(altered);
+  expect(entry.compressionMethod).toBe(METHOD_DEFLATE);
+
+  await expect(archive.readEntry(entry, READ_OPTIONS)).rejects.toThrow(/Checksum mismatch/);
+  await archive.close();
 });
 
 describe('limits', () => {

@@ -37,6 +37,10 @@ test.each<[string, (manifest: ManifestJson) => unknown]>([
   ['a missing field', editFirstRecord('locomotives', { model: undefined })],
   ['a value out of range', editFirstRecord('locomotives', { dccAddress: 10240 })],
   ['a DCC locomotive without an address', editFirstRecord('locomotives', { dccAddress: null })],
+  [
+    'an invalid field beside long text',
+    editFirstRecord('inventoryItems', { quantity: '3', notes: 'A'.repeat(20_001) }),
+  ],
   ['a repeated id', ({ tables }) => tables.tasks?.push(...tables.tasks)],
   ['a foreign key without a row', editFirstRecord('tracks', { locationId: 'absent' })],
   ['a photo whose owner is of another type', editFirstRecord('photos', { ownerType: 'car' })],
@@ -73,6 +77,15 @@ test.each<[string, (zip: JSZip) => unknown, new (...parameters: never[]) => Erro
 
   await expect(restoreBytes(target.context, bytes)).rejects.toThrow(expectedError);
   expect(await readStoredData(target.context)).toEqual(target.data);
+});
+
+test('rejects a valid manifest whose CRC does not match', async () => {
+  const bytes = Buffer.from(source.backupBytes);
+  const crcOffset = bytes.indexOf('PK\x01\x02') + 16;
+
+  await expect(restoreBytes(target.context, flipBit(bytes, crcOffset * 8))).rejects.toThrow(
+    'Checksum mismatch in backup.json',
+  );
 });
 
 test('rejects a file that is not an archive', async () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { RECORD_SCHEMAS, type Records, type TableName } from '../database/tables';
+import { MAX_TEXT_LENGTH } from '../limits';
 import { CorruptBackupError, NewerBackupError, NotABackupError } from './errors';
 import type { SplitManifest } from './manifestSplitter';
 import {
@@ -34,11 +35,19 @@ function parseJson(text: string): unknown {
   }
 }
 
+/**
+ * MAX_TEXT_LENGTH limits input, not storage: text that the app joins or escapes after validation
+ * can exceed it, and one such row must not invalidate every backup that contains it.
+ */
+function isTextLengthIssue(issue: z.core.$ZodIssue): boolean {
+  return issue.code === 'too_big' && issue.origin === 'string' && issue.maximum === MAX_TEXT_LENGTH;
+}
+
 function parseWithSchema<T>(schema: z.ZodType<T>, value: unknown, valueName: string): T {
   const result = schema.safeParse(value);
-  if (!result.success)
-    throw new CorruptBackupError(`Invalid ${valueName}: ${z.prettifyError(result.error)}`);
-  return result.data;
+  if (result.success) return result.data;
+  if (result.error.issues.every(isTextLengthIssue)) return value as T;
+  throw new CorruptBackupError(`Invalid ${valueName}: ${z.prettifyError(result.error)}`);
 }
 
 function assertSupportedVersion(outline: unknown): void {
