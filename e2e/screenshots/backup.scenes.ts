@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   BACKUP_SIZE_PATTERN,
   clickButton,
+  confirmErase,
   confirmRestore,
   eraseAllData,
   openBackupScreen,
@@ -106,6 +107,16 @@ export const scenes: Scene[] = [
     async reachState(page) {
       await openEraseScreen(page);
       await page.getByLabel('Type ERASE to confirm').fill('ERASE');
+    },
+  },
+  {
+    name: 'no-space-for-safety-copy',
+    data: 'sample',
+    async reachState(page) {
+      await openEraseScreen(page);
+      await injectFault(page, 'storageFull');
+      await confirmErase(page);
+      await page.getByText('The safety copy couldn’t be saved').waitFor();
     },
   },
   { name: 'erased', data: 'sample', reachState: eraseAllData },

@@ -19,11 +19,15 @@ export async function openEraseScreen(page: Page): Promise<void> {
   await clickButton(page, /^Erase all data/);
 }
 
-export async function eraseAllData(page: Page): Promise<void> {
-  await openEraseScreen(page);
+export async function confirmErase(page: Page): Promise<void> {
   await page.getByLabel('Type ERASE to confirm').fill('ERASE');
   await clickButton(page, 'Erase everything');
   await clickButton(page, 'Erase');
+}
+
+export async function eraseAllData(page: Page): Promise<void> {
+  await openEraseScreen(page);
+  await confirmErase(page);
   await page.getByText('Yardbook is empty').waitFor();
 }
 

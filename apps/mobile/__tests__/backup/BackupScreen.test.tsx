@@ -16,6 +16,13 @@ async function launchOnBackupScreen() {
   return app;
 }
 
+async function deleteOnlyBackup() {
+  await pressBackupAction('Delete');
+  await screen.findByText(/^Delete the backup from Jun 15, 2026/);
+  await pressButton('Delete');
+  await screen.findByText('No backups here yet');
+}
+
 test('keeps the screen awake only while backing up', async () => {
   const { services } = await launchOnBackupScreen();
   const allowScreenSleep = jest.fn();
@@ -82,10 +89,28 @@ test('deletes a backup after confirmation', async () => {
   const { context } = await launchOnBackupScreen();
   await backUpOnDevice();
 
-  await pressBackupAction('Delete');
-  await screen.findByText(/^Delete the backup from Jun 15, 2026/);
-  await pressButton('Delete');
+  await deleteOnlyBackup();
 
-  await screen.findByText('No backups here yet');
   await waitFor(async () => expect(await listStoredBackups(context.files)).toEqual([]));
+});
+
+test('stops reporting a backup whose only copy was deleted', async () => {
+  await launchOnBackupScreen();
+  await backUpOnDevice();
+
+  await deleteOnlyBackup();
+
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+});
+
+test('still reports a deleted backup that was saved to a directory', async () => {
+  const { services } = await launchOnBackupScreen();
+  services.documentPicker.saveToDirectory.mockResolvedValue('saved');
+  await pressButton('Choose location');
+  await pressButton(/^Save to a folder/);
+  await screen.findByText('Backup saved to the folder');
+
+  await deleteOnlyBackup();
+
+  expect(screen.getByText('Backed up today')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField } from '../support/actions';
+import { fillField, pressButton } from '../support/actions';
 import { confirmErase, createAppWithCollection, openEraseScreen, readStoredData } from './support';
 
 test('enables erasing only once the whole word is typed', async () => {
@@ -23,6 +23,18 @@ test('erases nothing when there is no room for the safety copy', async () => {
 
   await confirmErase();
 
-  expect(await screen.findByText('Not erased')).toBeOnTheScreen();
+  expect(await screen.findByText(/Free up 1 MB.*can’t undo this/s)).toBeOnTheScreen();
   expect(await readStoredData(context)).toEqual(expectedData);
+});
+
+test('erases without a safety copy only after a further confirmation', async () => {
+  const { context, launchApp } = await createAppWithCollection();
+  jest.spyOn(context.files, 'getAvailableBytes').mockResolvedValue(0);
+  await launchApp();
+  await openEraseScreen();
+  await confirmErase();
+
+  await pressButton('Erase anyway');
+
+  expect(await screen.findByText('Yardbook is empty')).toBeOnTheScreen();
 });

@@ -53,16 +53,29 @@ test('stores the preferences of the backup', async () => {
   expect((await services.settings.readAllValues()).preferences).toContain('"currency":"EUR"');
 });
 
-test('reports a restore as done when only its preferences fail to save', async () => {
-  const { services } = await pickFile(backupBytes);
+test('stores the preferences at the next launch if the restore could not', async () => {
+  const { services, launchApp } = await pickFile(backupBytes);
   await screen.findByText('Basement.mrrbak');
   jest.spyOn(services.settings, 'writeValue').mockRejectedValueOnce(new Error('Write failed'));
+  await confirmRestore();
+  await screen.findByText('Backup restored');
+  const readPreferences = async () => (await services.settings.readAllValues()).preferences;
+  expect(await readPreferences()).toContain('"currency":"USD"');
 
+  await launchApp();
+
+  await waitFor(async () => expect(await readPreferences()).toContain('"currency":"EUR"'));
+});
+
+test('claims no safety copy after restoring without one', async () => {
+  const { context } = await pickFile(backupBytes);
+  await screen.findByText('Basement.mrrbak');
+  jest.spyOn(context.files, 'moveFile').mockRejectedValueOnce(new Error('ENOSPC'));
   await confirmRestore();
 
-  expect(
-    await screen.findByText(/^Your records now match.*check them in Settings/),
-  ).toBeOnTheScreen();
+  await pressButton('Restore anyway');
+
+  expect(await screen.findByText('Your records now match the backup.')).toBeOnTheScreen();
 });
 
 test('undoes a restore from its safety copy', async () => {

@@ -28,7 +28,7 @@ export const BACKUP_HELP: HelpPages<BackupRoutes> = {
       },
       {
         heading: 'The reminder',
-        text: 'More reminds you if you have records but no backup yet, or if you have made changes and your last backup is 30 days old.',
+        text: 'More reminds you if you have records but no backup yet, or if you have made changes and your last backup is 30 days old. If you delete that backup, it no longer counts, unless you saved it to a folder first.',
       },
     ],
   },
@@ -43,6 +43,10 @@ export const BACKUP_HELP: HelpPages<BackupRoutes> = {
       {
         heading: 'If something goes wrong',
         text: 'Yardbook checks the whole backup first. If it is damaged, the phone is too full, or you tap Cancel, your records stay as they are.',
+      },
+      {
+        heading: 'No room for a safety copy',
+        text: 'Yardbook stops and tells you how much to free up. Deleting old backups often does it. You can restore anyway, but then you can’t undo it.',
       },
       {
         heading: 'To undo a restore',
@@ -60,7 +64,7 @@ export const BACKUP_HELP: HelpPages<BackupRoutes> = {
       },
       {
         heading: 'To undo it',
-        text: 'Yardbook saves a safety copy first, so the phone needs room for one. Open Backup & Restore, tap the copy marked “Before erasing”, and restore it.',
+        text: 'Yardbook saves a safety copy first. Open Backup & Restore, tap the copy marked “Before erasing”, and restore it. If the phone has no room for one, Yardbook stops and asks: erasing anyway can’t be undone.',
       },
       {
         heading: 'Giving the phone away',

@@ -5,6 +5,7 @@ import { PreferencesProvider, useThemeChoice } from '../data/preferences';
 import { createQueryClient } from '../data/queryClient';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { ChangeTracker } from '../screens/backup/ChangeTracker';
+import { RestoreRecovery } from '../screens/backup/RestoreRecovery';
 import { useServices } from '../services/ServicesContext';
 import { DialogProvider } from '../ui/ConfirmDialog';
 import { ToastProvider } from '../ui/Toast';
@@ -28,6 +29,7 @@ export function RunningApp({ runStorageCleanup }: Pick<AppResources, 'runStorage
       <QueryClientProvider client={queryClient}>
         <ChangeTracker />
         <PreferencesProvider>
+          <RestoreRecovery />
           <DialogProvider>
             <ToastProvider>
               <OperationProvider>

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createBackup } from '../../src/backup/createBackup';
 import { eraseAllData } from '../../src/backup/eraseData';
+import { applyPendingPreferences } from '../../src/backup/pendingPreferences';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { listStoredBackups } from '../../src/backup/storedBackups';
 import type { CoreContext } from '../../src/context';
@@ -8,6 +9,7 @@ import { commitImport } from '../../src/import/commit';
 import { openImportSource } from '../../src/import/importSource';
 import { guessMapping, loadMappingDefaults } from '../../src/import/mapping';
 import { createReview } from '../../src/import/review';
+import type { Preferences } from '../../src/preferences/schema';
 import { prepareFaultScenario, type FaultScenario } from '../support/faultInjection';
 import { insertFullCollection, TEST_PREFERENCES } from '../support/fullCollection';
 import { createJpegBytes, createPickedFile, createZipBytes } from '../support/imports';
@@ -23,6 +25,27 @@ async function readDataAndBackups(context: CoreContext) {
   return { data: await readStoredData(context), checksums };
 }
 
+const PREFERENCES_PATH = 'preferences.json';
+
+/** Saves to a file, so that the save is among the calls that fail. */
+function createFilePreferenceStore({ files }: CoreContext) {
+  return {
+    preferences: { ...TEST_PREFERENCES, currency: 'USD' },
+    savePreferences: (preferences: Preferences) =>
+      files.writeBytes(PREFERENCES_PATH, Buffer.from(JSON.stringify(preferences))),
+  };
+}
+
+/** Applies pending preferences first, as a launch does. */
+async function readDataAndPreferences(context: CoreContext) {
+  await applyPendingPreferences(
+    context.database,
+    createFilePreferenceStore(context).savePreferences,
+  );
+  const preferencesJson = Buffer.from(await context.files.readBytes(PREFERENCES_PATH)).toString();
+  return { data: await readStoredData(context), preferencesJson };
+}
+
 /** Leaves one file of the backup identical, one damaged, and one absent along with its record. */
 async function setUpRestore(context: CoreContext): Promise<void> {
   const { photo, pdfPath } = await insertFullCollection(context);
@@ -31,6 +54,8 @@ async function setUpRestore(context: CoreContext): Promise<void> {
   await context.database.deleteFrom('Reference').execute();
   await context.files.deleteFile(pdfPath);
   await insertItem(context, { name: 'Added after the backup' });
+  const { preferences, savePreferences } = createFilePreferenceStore(context);
+  await savePreferences(preferences);
 }
 
 async function importItemsWithPhotos(context: CoreContext): Promise<void> {
@@ -57,8 +82,8 @@ const SCENARIOS: Record<string, FaultScenario<unknown>> = {
   },
   restore: {
     setUp: setUpRestore,
-    runOperation: (context) => restoreBackup(context, 'picked', TEST_PREFERENCES),
-    readState: readStoredData,
+    runOperation: (context) => restoreBackup(context, 'picked', createFilePreferenceStore(context)),
+    readState: readDataAndPreferences,
   },
   import: {
     setUp: insertFullCollection,

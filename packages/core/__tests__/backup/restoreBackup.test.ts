@@ -1,8 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { summarizeBackup, summarizePickedBackup } from '../../src/backup/backupSummary';
-import { eraseAllData } from '../../src/backup/eraseData';
 import { restoreBackup } from '../../src/backup/restoreBackup';
-import { listStoredBackups } from '../../src/backup/storedBackups';
 import { InsufficientStorageError, OperationCancelledError } from '../../src/errors';
 import { deferFileWrites } from '../../src/files/deferFileWrites';
 import { cleanUpStorage } from '../../src/files/startupCleanup';
@@ -13,6 +11,7 @@ import { createTestContext, TEST_NOW } from '../support/testContext';
 import {
   createBackedUpDevice,
   createBackupBytes,
+  createPreferenceStore,
   editFirstRecord,
   editManifest,
   restoreBytes,
@@ -27,15 +26,21 @@ test('replaces another collection and deletes its files', async () => {
   expect(await readStoredData(context)).toEqual(source.data);
 });
 
-test('returns the preferences of the backup', async () => {
+test('saves the preferences of the backup', async () => {
   const { backupBytes } = await createBackedUpDevice();
   const editedBytes = await editManifest(backupBytes, ({ preferences }) => {
     preferences.currency = 'CHF';
   });
+  const context = await createTestContext();
+  await context.files.writeBytes('picked', editedBytes);
+  const preferenceStore = createPreferenceStore();
 
-  const { preferences } = await restoreBytes(await createTestContext(), editedBytes);
+  await restoreBackup(context, 'picked', preferenceStore);
 
-  expect(preferences).toEqual({ ...TEST_PREFERENCES, currency: 'CHF' });
+  expect(preferenceStore.savePreferences).toHaveBeenCalledWith({
+    ...TEST_PREFERENCES,
+    currency: 'CHF',
+  });
 });
 
 test.each([
@@ -51,7 +56,7 @@ test.each([
     cwd: resolvePath(workingDirectory),
   });
 
-  await restoreBackup(context, 'again.zip', TEST_PREFERENCES);
+  await restoreBackup(context, 'again.zip', createPreferenceStore());
 
   expect(await readStoredData(context)).toEqual(data);
 });
@@ -113,7 +118,7 @@ describe('a file of the same name', () => {
     let cleanup: Promise<void> | undefined;
     const deferredContext = deferFileWrites(context, () => (cleanup ??= cleanUpStorage(context)));
 
-    await restoreBackup(deferredContext, 'picked', TEST_PREFERENCES);
+    await restoreBackup(deferredContext, 'picked', createPreferenceStore());
 
     expect(await readStoredData(context)).toEqual(data);
   });
@@ -127,55 +132,6 @@ describe('a file of the same name', () => {
     await restoreBytes(context, await createBackupBytes(source.context));
 
     expect(await readStoredData(context)).toEqual(source.data);
-  });
-});
-
-describe('safety copies', () => {
-  test('undo a restore', async () => {
-    const { context, data } = await createBackedUpDevice();
-    const { safetyCopy } = await restoreBytes(context, (await createBackedUpDevice()).backupBytes);
-
-    await restoreBackup(context, safetyCopy?.path ?? '', TEST_PREFERENCES);
-
-    expect(await readStoredData(context)).toEqual(data);
-  });
-
-  test('undo an erase', async () => {
-    const { context, data } = await createBackedUpDevice();
-    const safetyCopy = await eraseAllData(context, TEST_PREFERENCES);
-
-    await restoreBackup(context, safetyCopy?.path ?? '', TEST_PREFERENCES);
-
-    expect(await readStoredData(context)).toEqual(data);
-  });
-
-  test('are not made of an empty collection', async () => {
-    const context = await createTestContext();
-
-    await restoreBytes(context, (await createBackedUpDevice()).backupBytes);
-
-    expect(await listStoredBackups(context.files)).toEqual([]);
-  });
-});
-
-describe('eraseAllData', () => {
-  test('leaves no row and no file', async () => {
-    const { context } = await createBackedUpDevice();
-
-    await eraseAllData(context, TEST_PREFERENCES);
-
-    expect(await readStoredData(context)).toEqual(await readStoredData(await createTestContext()));
-  });
-
-  test('leaves backups in place', async () => {
-    const { context } = await createBackedUpDevice();
-
-    await eraseAllData(context, TEST_PREFERENCES);
-
-    expect(await listStoredBackups(context.files)).toMatchObject([
-      { kind: 'before-erase' },
-      { kind: 'manual' },
-    ]);
   });
 });
 
@@ -201,7 +157,9 @@ test('changes nothing when cancelled after a file has moved into place', async (
   const cancellingContext = { ...context, files: { ...context.files, moveFile } };
 
   await expect(
-    restoreBackup(cancellingContext, 'picked', TEST_PREFERENCES, { signal: controller.signal }),
+    restoreBackup(cancellingContext, 'picked', createPreferenceStore(), {
+      signal: controller.signal,
+    }),
   ).rejects.toThrow(OperationCancelledError);
   expect(await readStoredData(context)).toEqual(data);
 });

@@ -5,16 +5,18 @@ import { eraseAllData } from '../../src/backup/eraseData';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import type { CoreContext } from '../../src/context';
 import { insertRecords } from '../../src/database/writeRecords';
+import { MAX_TEXT_LENGTH } from '../../src/limits';
 import { TEST_PREFERENCES } from '../support/fullCollection';
 import { importFile } from '../support/imports';
 import { readStoredData } from '../support/storedData';
 import { createTestContext } from '../support/testContext';
 import { collectionArbitrary, insertCollection } from './collectionArbitrary';
+import { createPreferenceStore } from './support';
 
 async function runRoundTrip(context: CoreContext): Promise<void> {
   const { path } = await createBackup(context, TEST_PREFERENCES);
   await eraseAllData(context, TEST_PREFERENCES);
-  await restoreBackup(context, path, TEST_PREFERENCES);
+  await restoreBackup(context, path, createPreferenceStore());
 }
 
 test('restores every field of every table and the bytes of every file', async () => {
@@ -65,6 +67,23 @@ test.each([
 ] as const)('restores imported %s', async (target, csvText) => {
   const context = await createTestContext();
   await importFile(context, csvText, { target });
+  const expectedData = await readStoredData(context);
+
+  await runRoundTrip(context);
+
+  expect(await readStoredData(context)).toEqual(expectedData);
+});
+
+test('restores stored text that exceeds the input limit', async () => {
+  const context = await createTestContext();
+  await insertRecords(context.database, 'Location', [
+    {
+      id: 'yard',
+      name: 'Easton Yard',
+      notes: 'A'.repeat(MAX_TEXT_LENGTH + 1),
+      importBatchId: null,
+    },
+  ]);
   const expectedData = await readStoredData(context);
 
   await runRoundTrip(context);

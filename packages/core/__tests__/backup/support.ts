@@ -9,6 +9,10 @@ import { createTestContext } from '../support/testContext';
 
 export type ManifestJson = BackupHeader & { tables: Record<string, Record<string, unknown>[]> };
 
+export function createPreferenceStore() {
+  return { preferences: TEST_PREFERENCES, savePreferences: jest.fn(() => Promise.resolve()) };
+}
+
 export async function createBackupBytes(context: CoreContext): Promise<Uint8Array> {
   return context.files.readBytes((await createBackup(context, TEST_PREFERENCES)).path);
 }
@@ -23,7 +27,7 @@ export async function createBackedUpDevice() {
 
 export async function restoreBytes(context: CoreContext, backupBytes: Uint8Array) {
   await context.files.writeBytes('picked', backupBytes);
-  return restoreBackup(context, 'picked', TEST_PREFERENCES);
+  return restoreBackup(context, 'picked', createPreferenceStore());
 }
 
 /** Reads with plain jszip and JSON.parse, independently of the app's reader. */

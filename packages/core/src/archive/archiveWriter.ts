@@ -2,8 +2,8 @@ import { FileTooLargeError } from '../errors';
 import { deleteReleasedFiles } from '../files/cleanup';
 import type { FileStore } from '../files/fileStore';
 import { MAX_MEDIA_FILE_BYTES } from '../limits';
-import type { ProgressReporter } from '../progress';
-import { ignoreProgress, streamRange, type RangeReader } from './byteRanges';
+import { scaleProgress, type ProgressReporter } from '../progress';
+import { ignoreProgress, streamRange, type ChunkConsumer, type RangeReader } from './byteRanges';
 import { deflateBytes } from './compression';
 import { updateCrc32 } from './crc32';
 import { encodeDirectory, encodeLocalHeader } from './encodeRecords';
@@ -14,21 +14,39 @@ import { MAX_ARCHIVE_ENTRY_COUNT, METHOD_STORE, type ArchiveEntry } from './zipF
 interface ArchiveWriter {
   /** Adds a deflated entry. */
   addBytes(name: string, bytes: Uint8Array, reportProgress?: ProgressReporter): Promise<void>;
-  /** Adds a FileStore file uncompressed, in chunks. Photos and PDFs are compressed already. */
-  addFile(name: string, sourcePath: string, reportProgress?: ProgressReporter): Promise<void>;
+  /**
+   * Adds a FileStore file uncompressed, in chunks: photos and PDFs are compressed already. Resolves
+   * to its CRC-32, which is calculated unless `knownCrc32` is given.
+   */
+  addFile(
+    name: string,
+    sourcePath: string,
+    reportProgress?: ProgressReporter,
+    knownCrc32?: number,
+  ): Promise<number>;
   /** Writes the directory, as ZIP64 past 4 GiB or 65,534 entries, and closes the file. */
   finish(): Promise<void>;
   /** Closes and deletes the incomplete file. Never rejects. */
   abort(): Promise<void>;
 }
 
+function streamFile(
+  reader: RangeReader,
+  reportProgress: ProgressReporter,
+  consumeChunk: ChunkConsumer,
+) {
+  let readByteCount = 0;
+  return streamRange(reader, { offset: 0, length: reader.byteCount }, async (chunk) => {
+    await consumeChunk(chunk);
+    readByteCount += chunk.length;
+    await reportProgress(readByteCount / reader.byteCount);
+  });
+}
+
 async function calculateCrc32(reader: RangeReader, reportProgress: ProgressReporter) {
   let crc32 = 0;
-  let readByteCount = 0;
-  await streamRange(reader, { offset: 0, length: reader.byteCount }, (chunk) => {
+  await streamFile(reader, reportProgress, (chunk) => {
     crc32 = updateCrc32(crc32, chunk);
-    readByteCount += chunk.length;
-    return reportProgress(readByteCount / reader.byteCount);
   });
   return crc32;
 }
@@ -61,22 +79,25 @@ export async function createArchiveWriter(
       await startEntry({ ...entry, name });
       await appendBytes(data);
     },
-    async addFile(name, sourcePath, reportProgress = ignoreProgress) {
+    async addFile(name, sourcePath, reportProgress = ignoreProgress, knownCrc32) {
       const reader = await files.openReader(sourcePath);
       try {
         const { byteCount } = reader;
         if (byteCount > MAX_MEDIA_FILE_BYTES)
           throw new FileTooLargeError(byteCount, MAX_MEDIA_FILE_BYTES);
         // The CRC precedes the data, and a FileWriter cannot seek, so the file is read twice.
+        const crc32 =
+          knownCrc32 ?? (await calculateCrc32(reader, scaleProgress(reportProgress, 0, 0.8)));
         await startEntry({
           name,
           byteCount,
           compressedByteCount: byteCount,
           compressionMethod: METHOD_STORE,
-          crc32: await calculateCrc32(reader, reportProgress),
+          crc32,
           isEncrypted: false,
         });
-        await streamRange(reader, { offset: 0, length: byteCount }, appendBytes);
+        await streamFile(reader, scaleProgress(reportProgress, 0.8, 1), appendBytes);
+        return crc32;
       } finally {
         await reader.close();
       }

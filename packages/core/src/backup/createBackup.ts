@@ -9,12 +9,12 @@ import {
   type ProgressReporter,
 } from '../progress';
 import { readBackup } from './backupReader';
+import { readCrcCache, writeCrcCache, type Crc32ByMd5 } from './crcCache';
 import { BackupVerificationError, CorruptBackupError, NotABackupError } from './errors';
 import { processFiles } from './mediaFiles';
 import type { MissingFileOwner } from './missingFiles';
 import { MANIFEST_NAME, type BackupFile } from './schema';
 import { createBackupPath, type BackupKind } from './storedBackups';
-import { countRecords, sumRecordCounts } from './tableData';
 import { runInTemporaryDirectory } from './temporaryDirectory';
 import { writeManifest } from './writeManifest';
 
@@ -32,11 +32,14 @@ interface PendingBackup {
   backupFiles: BackupFile[];
 }
 
+/** Resolves to the CRC-32 of each file in `backupFiles`. */
 async function writeArchive(
   files: FileStore,
   { manifestPath, archivePath, createdAt, backupFiles }: PendingBackup,
   reportProgress: ProgressReporter,
-): Promise<void> {
+): Promise<Crc32ByMd5> {
+  const cachedCrc32ByMd5 = await readCrcCache(files).catch((): Crc32ByMd5 => ({}));
+  const crc32ByMd5: Crc32ByMd5 = {};
   const writer = await createArchiveWriter(files, archivePath, createdAt);
   try {
     await writer.addBytes(
@@ -44,10 +47,15 @@ async function writeArchive(
       await files.readBytes(manifestPath),
       scaleProgress(reportProgress, 0, 0.1),
     );
-    await processFiles(backupFiles, scaleProgress(reportProgress, 0.1, 1), ({ path }, report) =>
-      writer.addFile(path, path, report),
+    await processFiles(
+      backupFiles,
+      scaleProgress(reportProgress, 0.1, 1),
+      async ({ path, md5 }, report) => {
+        crc32ByMd5[md5] = await writer.addFile(path, path, report, cachedCrc32ByMd5[md5]);
+      },
     );
     await writer.finish();
+    return crc32ByMd5;
   } catch (error) {
     await writer.abort();
     throw error;
@@ -75,7 +83,7 @@ async function verifyArchive(
 }
 
 /** Writes under a temporary name, verifies, then renames, so that every stored backup is whole. */
-function writeBackup(
+export function writeBackup(
   context: CoreContext,
   kind: BackupKind,
   preferences: Preferences,
@@ -98,8 +106,14 @@ function writeBackup(
       createdAt,
       backupFiles,
     };
-    await writeArchive(files, pendingBackup, scaleProgress(reportProgress, 0.1, 0.85));
+    const crc32ByMd5 = await writeArchive(
+      files,
+      pendingBackup,
+      scaleProgress(reportProgress, 0.1, 0.85),
+    );
     await verifyArchive(files, pendingBackup, scaleProgress(reportProgress, 0.85, 1));
+    // A failed cache write only makes the next backup slower.
+    await Promise.allSettled([writeCrcCache(files, crc32ByMd5)]);
     const path = await createBackupPath(files, kind, createdAt);
     await files.moveFile(pendingBackup.archivePath, path);
     return { path, createdAt: createdAt.toISOString(), missingFileOwners };
@@ -112,15 +126,4 @@ export function createBackup(
   options: OperationOptions = {},
 ): Promise<CreatedBackup> {
   return writeBackup(context, 'manual', preferences, createProgressReporter(options));
-}
-
-/** Backs up data that is about to be replaced. Resolves to null when there is none. */
-export async function createSafetyCopy(
-  context: CoreContext,
-  kind: Exclude<BackupKind, 'manual'>,
-  preferences: Preferences,
-  reportProgress: ProgressReporter,
-): Promise<CreatedBackup | null> {
-  const recordCount = sumRecordCounts(await countRecords(context.database));
-  return recordCount === 0 ? null : writeBackup(context, kind, preferences, reportProgress);
 }

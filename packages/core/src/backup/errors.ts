@@ -13,3 +13,10 @@ export class UnsupportedBackupError extends Error {}
 
 /** A backup that was just written did not read back as written. */
 export class BackupVerificationError extends Error {}
+
+/** The safety copy before a restore or an erase failed with `cause`. No data has changed. */
+export class SafetyCopyError extends Error {
+  constructor(cause: unknown) {
+    super(`Safety copy failed: ${String(cause)}`, { cause });
+  }
+}

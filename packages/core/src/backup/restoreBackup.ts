@@ -4,26 +4,26 @@ import {
   deleteUnreferencedFiles,
   listReferencedPaths,
 } from '../files/cleanup';
-import type { Preferences } from '../preferences/schema';
-import {
-  createProgressReporter,
-  scaleProgress,
-  type OperationOptions,
-  type ProgressReporter,
-} from '../progress';
+import { assertFreeSpace } from '../files/freeSpace';
+import { createProgressReporter, scaleProgress, type ProgressReporter } from '../progress';
 import { readBackup } from './backupReader';
-import { createSafetyCopy, type CreatedBackup } from './createBackup';
+import type { CreatedBackup } from './createBackup';
 import type { Manifest } from './manifest';
 import { processFiles } from './mediaFiles';
+import {
+  applyPendingPreferences,
+  writePendingPreferences,
+  type PreferenceStore,
+} from './pendingPreferences';
 import { replaceRecords, validateRecords } from './replaceRecords';
-import { stageFiles, type StagedFile } from './stageFiles';
+import {
+  assertSafetyCopySpace,
+  createSafetyCopy,
+  needsSafetyCopy,
+  type ReplacementOptions,
+} from './safetyCopy';
+import { estimateRestoreBytes, listFilesToStage, stageFiles, type StagedFile } from './stageFiles';
 import { runInTemporaryDirectory } from './temporaryDirectory';
-
-interface RestoreResult {
-  /** The backup's preferences, for the caller to store. */
-  preferences: Preferences;
-  safetyCopy: CreatedBackup | null;
-}
 
 /**
  * Moves the files beside the current ones, then switches every row in one transaction. A crash on
@@ -52,6 +52,7 @@ async function commitRestore(
         renamedPaths,
         scaleProgress(reportProgress, 0.3, 1),
       );
+      await writePendingPreferences(transaction, manifest.preferences);
       const newPaths = await listReferencedPaths(transaction);
       return [...oldPaths].filter((path) => !newPaths.has(path));
     });
@@ -63,36 +64,51 @@ async function commitRestore(
   }
 }
 
-/** Replaces all data with the backup at `path`. When it rejects, the data has not changed. */
+/**
+ * Replaces all data and the preferences with the backup at `path`. Resolves to the safety copy, if
+ * any. When it rejects, nothing has changed.
+ */
 export function restoreBackup(
   context: CoreContext,
   path: string,
-  currentPreferences: Preferences,
-  options: OperationOptions = {},
-): Promise<RestoreResult> {
+  { preferences, savePreferences }: PreferenceStore,
+  options: ReplacementOptions = {},
+): Promise<CreatedBackup | null> {
+  const { database, files } = context;
   const reportProgress = createProgressReporter(options);
   const createPhase = (start: number, end: number) => scaleProgress(reportProgress, start, end);
 
   return runInTemporaryDirectory(context, async (directory) => {
-    const { manifest, stagedFiles } = await readBackup(context.files, path, async (reader) => {
+    const hasSafetyCopy = await needsSafetyCopy(context, options);
+    const stagingEnd = hasSafetyCopy ? 0.5 : 0.9;
+    const { manifest, stagedFiles } = await readBackup(files, path, async (reader) => {
       const manifest = await reader.readManifest(createPhase(0, 0.05));
-      await validateRecords(context.database, manifest, createPhase(0.05, 0.1));
-      const stagedFiles = await stageFiles(
+      await validateRecords(database, manifest, createPhase(0.05, 0.1));
+      const stagedFiles = await listFilesToStage(
         context,
-        reader,
         manifest,
         directory,
-        createPhase(0.1, 0.45),
+        createPhase(0.1, 0.2),
+      );
+      const restoreBytes = estimateRestoreBytes(manifest, stagedFiles);
+      await assertFreeSpace(files, restoreBytes);
+      if (hasSafetyCopy) await assertSafetyCopySpace(context, restoreBytes);
+      const verificationPath = `${directory}/verification`;
+      await stageFiles(
+        reader,
+        manifest,
+        stagedFiles,
+        verificationPath,
+        createPhase(0.2, stagingEnd),
       );
       return { manifest, stagedFiles };
     });
-    const safetyCopy = await createSafetyCopy(
-      context,
-      'before-restore',
-      currentPreferences,
-      createPhase(0.45, 0.9),
-    );
+    const safetyCopy = hasSafetyCopy
+      ? await createSafetyCopy(context, 'before-restore', preferences, createPhase(stagingEnd, 0.9))
+      : null;
     await commitRestore(context, manifest, stagedFiles, createPhase(0.9, 1));
-    return { preferences: manifest.preferences, safetyCopy };
+    // The restore has committed, so it must resolve. The next launch retries a failed save.
+    await Promise.allSettled([applyPendingPreferences(database, savePreferences)]);
+    return safetyCopy;
   });
 }

@@ -1,8 +1,7 @@
 import type { CoreContext } from '../context';
 import { listReferencedPaths } from '../files/cleanup';
-import { assertFreeSpace } from '../files/freeSpace';
 import { PDF_DIRECTORY, PHOTO_DIRECTORY } from '../files/paths';
-import { scaleProgress, type ProgressReporter } from '../progress';
+import type { ProgressReporter } from '../progress';
 import type { BackupReader } from './backupReader';
 import type { Manifest } from './manifest';
 import { findLargestFileBytes, processFiles, sumFileBytes } from './mediaFiles';
@@ -32,37 +31,48 @@ async function chooseTargetPath(
     : `${PHOTO_DIRECTORY}/${createId()}.jpg`;
 }
 
-/** Extracts and verifies every file, and keeps in `directory` those that the device lacks. */
-export async function stageFiles(
+/** Lists the files that the device lacks, each with a staging path in `directory`. */
+export async function listFilesToStage(
   context: CoreContext,
-  reader: BackupReader,
   manifest: Manifest,
   directory: string,
   reportProgress: ProgressReporter,
 ): Promise<StagedFile[]> {
   const referencedPaths = await listReferencedPaths(context.database);
-  const stagedFiles = new Map<string, StagedFile>();
-  await processFiles(manifest.files, scaleProgress(reportProgress, 0, 0.2), async (file) => {
-    // An unreferenced file is never reused, because the launch's clean-up may yet delete it.
+  const stagedFiles: StagedFile[] = [];
+  await processFiles(manifest.files, reportProgress, async (file) => {
+    // An unreferenced file is never reused, because the startup cleanup may yet delete it.
     const targetPath = referencedPaths.has(file.path)
       ? await chooseTargetPath(context, file)
       : file.path;
-    const stagingPath = `${directory}/${stagedFiles.size}`;
-    if (targetPath !== null) stagedFiles.set(file.path, { ...file, stagingPath, targetPath });
+    const stagingPath = `${directory}/${stagedFiles.length}`;
+    if (targetPath !== null) stagedFiles.push({ ...file, stagingPath, targetPath });
   });
-  await assertFreeSpace(
-    context.files,
-    sumFileBytes([...stagedFiles.values()]) +
-      findLargestFileBytes(manifest.files) +
-      sumRecordCounts(manifest.recordCounts) * ESTIMATED_BYTES_PER_ROW,
-  );
+  return stagedFiles;
+}
 
-  const verificationPath = `${directory}/verification`;
-  await processFiles(manifest.files, scaleProgress(reportProgress, 0.2, 1), (file, report) => {
-    const stagedFile = stagedFiles.get(file.path);
-    return stagedFile
-      ? reader.extractFile(file, stagedFile.stagingPath, report)
-      : reader.verifyFile(file, verificationPath, report);
+/** Returns the free space that a restore requires, without its safety copy. */
+export function estimateRestoreBytes(manifest: Manifest, stagedFiles: StagedFile[]): number {
+  return (
+    sumFileBytes(stagedFiles) +
+    findLargestFileBytes(manifest.files) +
+    sumRecordCounts(manifest.recordCounts) * ESTIMATED_BYTES_PER_ROW
+  );
+}
+
+/** Extracts and verifies every file of the backup, and keeps those in `stagedFiles`. */
+export function stageFiles(
+  reader: BackupReader,
+  manifest: Manifest,
+  stagedFiles: StagedFile[],
+  verificationPath: string,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  const stagingPaths = new Map(stagedFiles.map(({ path, stagingPath }) => [path, stagingPath]));
+  return processFiles(manifest.files, reportProgress, (file, report) => {
+    const stagingPath = stagingPaths.get(file.path);
+    return stagingPath === undefined
+      ? reader.verifyFile(file, verificationPath, report)
+      : reader.extractFile(file, stagingPath, report);
   });
-  return [...stagedFiles.values()];
 }

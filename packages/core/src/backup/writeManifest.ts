@@ -33,6 +33,18 @@ async function listReferencedFiles(transaction: Database, files: FileStore) {
   return { presentFiles, missingPaths };
 }
 
+function calculateRequiredBytes(mediaFiles: readonly { byteCount: number }[], recordCount: number) {
+  // Verification extracts one file at a time.
+  const verificationBytes = findLargestFileBytes(mediaFiles);
+  return sumFileBytes(mediaFiles) + verificationBytes + recordCount * ESTIMATED_BYTES_PER_RECORD;
+}
+
+/** Returns the free space that a backup of the current data requires. */
+export async function estimateBackupBytes({ database, files }: CoreContext): Promise<number> {
+  const { presentFiles } = await listReferencedFiles(database, files);
+  return calculateRequiredBytes(presentFiles, sumRecordCounts(await countRecords(database)));
+}
+
 /** Writes a page at a time and one record a line, so that memory does not grow with the tables. */
 async function writeTables(
   transaction: Database,
@@ -62,13 +74,7 @@ async function writeSnapshot(
 ): Promise<Snapshot> {
   const recordCount = sumRecordCounts(await countRecords(transaction));
   const { presentFiles, missingPaths } = await listReferencedFiles(transaction, files);
-  await assertFreeSpace(
-    files,
-    // Verification extracts one file at a time.
-    sumFileBytes(presentFiles) +
-      findLargestFileBytes(presentFiles) +
-      recordCount * ESTIMATED_BYTES_PER_RECORD,
-  );
+  await assertFreeSpace(files, calculateRequiredBytes(presentFiles, recordCount));
 
   const backupFiles: BackupFile[] = [];
   await processFiles(presentFiles, scaleProgress(reportProgress, 0, 0.7), async (file) => {

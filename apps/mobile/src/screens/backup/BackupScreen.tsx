@@ -28,7 +28,7 @@ function useBackupMutation(onMissingFiles: (owners: MissingFileOwner[]) => void)
     { progressTitle: 'Backing up', errorTitle: 'Not backed up' },
     async (context, copyBackup: ((path: string) => void) | undefined, options) => {
       const backup = await createBackup(context, preferences, options);
-      setLastBackup({ createdAt: backup.createdAt, hasChanges: false });
+      setLastBackup({ createdAt: backup.createdAt, hasChanges: false, onlyCopyPath: backup.path });
       playHaptic('success');
       showToast('Backup saved on this device');
       onMissingFiles(backup.missingFileOwners);

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useOperationMutation } from '../../data/mutations';
 import { usePreferences } from '../../data/preferences';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
@@ -17,6 +16,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { TextField } from '../../ui/TextField';
 import { useRecordCountsQuery } from './queries';
 import { RecordCountTable } from './RecordCountTable';
+import { useReplacementMutation } from './useReplacementMutation';
 
 const CONFIRMATION_WORD = 'ERASE';
 
@@ -24,9 +24,9 @@ function EraseForm({ counts }: { counts: RecordCounts }) {
   const { preferences } = usePreferences();
   const showDialog = useShowDialog();
   const [typedText, setTypedText] = useState('');
-  const eraseMutation = useOperationMutation(
-    { progressTitle: 'Saving a safety copy, then erasing', errorTitle: 'Not erased' },
-    (context, _variables: undefined, options) => eraseAllData(context, preferences, options),
+  const startErase = useReplacementMutation(
+    { progressTitle: 'Erasing', errorTitle: 'Not erased', retryLabel: 'Erase anyway' },
+    (context, options) => eraseAllData(context, preferences, options),
   );
 
   const confirmErase = () => {
@@ -34,11 +34,7 @@ function EraseForm({ counts }: { counts: RecordCounts }) {
     showDialog({
       title: 'Erase all data?',
       message: 'Every record, photo and PDF will be removed from Yardbook.',
-      confirm: {
-        label: 'Erase',
-        isDestructive: true,
-        onPress: () => eraseMutation.mutate(undefined),
-      },
+      confirm: { label: 'Erase', isDestructive: true, onPress: startErase },
     });
   };
 

@@ -34,7 +34,10 @@ function RestoreSummary({
   const navigation = useNavigation();
   const { formatTimestamp, formatCount } = useFormatter();
   const showDialog = useShowDialog();
-  const restoreMutation = useRestoreMutation(summary);
+  const startRestore = useRestoreMutation(
+    { ...summary, isPicked: pickedFileName !== undefined },
+    () => navigation.goBack(),
+  );
   const createdAt = formatTimestamp(summary.createdAt);
   const consequence =
     sumRecordCounts(currentCounts) > 0
@@ -45,10 +48,7 @@ function RestoreSummary({
     showDialog({
       title: `Restore the backup from ${createdAt}?`,
       message: consequence,
-      confirm: {
-        label: 'Restore',
-        onPress: () => restoreMutation.mutate(undefined, { onSuccess: () => navigation.goBack() }),
-      },
+      confirm: { label: 'Restore', onPress: startRestore },
     });
 
   return (

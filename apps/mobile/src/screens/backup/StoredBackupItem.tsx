@@ -1,4 +1,9 @@
-import type { BackupKind, StoredBackup } from '@yardbook/core/backup/storedBackups';
+import { resolveLastBackupAfterDeletion } from '@yardbook/core/backup/reminder';
+import {
+  listStoredBackups,
+  type BackupKind,
+  type StoredBackup,
+} from '@yardbook/core/backup/storedBackups';
 import { joinParts } from '@yardbook/core/text/joinParts';
 import { useCoreMutation } from '../../data/mutations';
 import { useFormatter } from '../../data/preferences';
@@ -9,6 +14,7 @@ import { ListItem } from '../../ui/ListItem';
 import { useShowToast } from '../../ui/Toast';
 import { useSheet } from '../../ui/useSheet';
 import type { Destinations } from './useDestinations';
+import { useUpdateLastBackup } from './useLastBackup';
 
 const KIND_LABELS: Record<BackupKind, string | null> = {
   manual: null,
@@ -27,11 +33,18 @@ export function StoredBackupItem({ backup, destinations, onRestore }: StoredBack
   const { formatTimestamp, formatFileSize } = useFormatter();
   const showDialog = useShowDialog();
   const showToast = useShowToast();
+  const updateLastBackup = useUpdateLastBackup();
   const { openSheet, sheetProps } = useSheet();
   const title = formatTimestamp(createdAt);
 
   const deleteMutation = useCoreMutation('Not deleted', async ({ files }) => {
+    const remainingBackups = (await listStoredBackups(files)).filter(
+      (stored) => stored.path !== path,
+    );
     await files.deleteFile(path);
+    updateLastBackup((lastBackup) =>
+      resolveLastBackupAfterDeletion(lastBackup, path, remainingBackups),
+    );
     showToast('Backup deleted');
   });
   const confirmDelete = () =>

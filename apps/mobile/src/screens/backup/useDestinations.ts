@@ -2,6 +2,7 @@ import { useCoreMutation } from '../../data/mutations';
 import { useServices } from '../../services/ServicesContext';
 import { useShowDialog } from '../../ui/ConfirmDialog';
 import { useShowToast } from '../../ui/Toast';
+import { useUpdateLastBackup } from './useLastBackup';
 
 /** .mrrbak has no registered type. */
 const BACKUP_MIME_TYPE = 'application/octet-stream';
@@ -13,6 +14,12 @@ export function useDestinations() {
   const { sharing, documentPicker, keepScreenAwake } = useServices();
   const showDialog = useShowDialog();
   const showToast = useShowToast();
+  const updateLastBackup = useUpdateLastBackup();
+
+  const markAsCopied = (path: string) =>
+    updateLastBackup((lastBackup) =>
+      lastBackup?.onlyCopyPath === path ? { ...lastBackup, onlyCopyPath: undefined } : lastBackup,
+    );
 
   // The share sheet closes the same way when it is cancelled, so no confirmation follows it.
   const shareMutation = useCoreMutation('Not shared', async (_context, path: string) => {
@@ -29,7 +36,9 @@ export function useDestinations() {
     async (_context, path: string) => {
       const allowScreenSleep = keepScreenAwake();
       const outcome = await documentPicker.saveToDirectory(path).finally(allowScreenSleep);
-      if (outcome === 'saved') showToast('Backup saved to the folder');
+      if (outcome === 'cancelled') return;
+      markAsCopied(path);
+      showToast('Backup saved to the folder');
     },
   );
 

@@ -1,12 +1,27 @@
-import { calculateBackupAgeDays, lastBackupSchema } from '@yardbook/core/backup/reminder';
+import {
+  calculateBackupAgeDays,
+  lastBackupSchema,
+  type LastBackup,
+} from '@yardbook/core/backup/reminder';
 import { useFormatter } from '../../data/preferences';
-import { useSetting } from '../../data/settingsCache';
+import { parseSetting, useSetting, useSettingsCache } from '../../data/settingsCache';
 import { useServices } from '../../services/ServicesContext';
 
+const SETTING_KEY = 'lastBackup';
 const storedLastBackupSchema = lastBackupSchema.nullable();
 
 export function useLastBackup() {
-  return useSetting('lastBackup', storedLastBackupSchema, null);
+  return useSetting(SETTING_KEY, storedLastBackupSchema, null);
+}
+
+/** The returned function reads the value when it is called, so it is safe after an await. */
+export function useUpdateLastBackup() {
+  const cache = useSettingsCache();
+  const [, setLastBackup] = useLastBackup();
+  return (updateValue: (lastBackup: LastBackup | null) => LastBackup | null) =>
+    setLastBackup(
+      updateValue(parseSetting(cache.getText(SETTING_KEY), storedLastBackupSchema) ?? null),
+    );
 }
 
 /** Returns "today", "yesterday" or "34 days ago"; null when there has been no backup. */

@@ -1,39 +1,46 @@
-import type { BackupSummary } from '@yardbook/core/backup/backupSummary';
 import { restoreBackup } from '@yardbook/core/backup/restoreBackup';
-import { joinParts } from '@yardbook/core/text/joinParts';
-import { useOperationMutation } from '../../data/mutations';
 import { usePreferences } from '../../data/preferences';
 import { useServices } from '../../services/ServicesContext';
 import { useShowDialog } from '../../ui/ConfirmDialog';
 import { useLastBackup } from './useLastBackup';
+import { useReplacementMutation } from './useReplacementMutation';
 
-export function useRestoreMutation({ path, createdAt }: BackupSummary) {
+const LABELS = {
+  progressTitle: 'Restoring',
+  errorTitle: 'Not restored',
+  retryLabel: 'Restore anyway',
+};
+
+interface RestoreSource {
+  path: string;
+  createdAt: string;
+  /** True when `path` is a temporary copy of a file that exists elsewhere. */
+  isPicked: boolean;
+}
+
+export function useRestoreMutation(
+  { path, createdAt, isPicked }: RestoreSource,
+  onRestored: () => void,
+) {
   const { playHaptic } = useServices();
-  const { preferences, savePreferences } = usePreferences();
+  const preferenceStore = usePreferences();
   const [lastBackup, setLastBackup] = useLastBackup();
   const showDialog = useShowDialog();
 
-  return useOperationMutation(
-    { progressTitle: 'Restoring', errorTitle: 'Not restored' },
-    async (context, _variables: undefined, options) => {
-      const result = await restoreBackup(context, path, preferences, options);
-      // The records are replaced by now, so this failure must not read as a failed restore.
-      const [preferencesWrite] = await Promise.allSettled([savePreferences(result.preferences)]);
+  return useReplacementMutation(
+    LABELS,
+    async (context, options) => {
+      const safetyCopy = await restoreBackup(context, path, preferenceStore, options);
       if (lastBackup === null || Date.parse(createdAt) >= Date.parse(lastBackup.createdAt))
-        setLastBackup({ createdAt, hasChanges: false });
+        setLastBackup({ createdAt, hasChanges: false, onlyCopyPath: isPicked ? undefined : path });
       playHaptic('success');
       showDialog({
         title: 'Backup restored',
-        message: joinParts(
-          [
-            'Your records now match the backup.',
-            result.safetyCopy && 'What you had before is under Safety copies.',
-            preferencesWrite.status === 'rejected' &&
-              'Its units, currency and paper size couldn’t be saved, so check them in Settings.',
-          ],
-          ' ',
-        ),
+        message: safetyCopy
+          ? 'Your records now match the backup. What you had before is under Safety copies.'
+          : 'Your records now match the backup.',
       });
     },
+    onRestored,
   );
 }
