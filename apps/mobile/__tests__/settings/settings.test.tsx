@@ -64,3 +64,14 @@ test('reports a setting that could not be stored', async () => {
 
   expect(await screen.findByText('Setting not saved')).toBeOnTheScreen();
 });
+
+test('reverts a setting that could not be stored', async () => {
+  const app = await createTestApp();
+  await openSettings(app);
+  jest.spyOn(app.services.settings, 'writeValue').mockRejectedValue(new Error('ENOSPC'));
+
+  await pressControl('radio', 'A4');
+  await pressControl('button', 'OK');
+
+  expect(await screen.findByRole('radio', { name: 'Letter' })).toBeChecked();
+});

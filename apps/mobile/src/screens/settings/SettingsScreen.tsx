@@ -35,9 +35,11 @@ export function SettingsScreen() {
   const [themeChoice, setThemeChoice] = useThemeChoice();
 
   function updatePreferences(changes: Partial<Preferences>) {
-    savePreferences({ ...preferences, ...changes }).catch((error: unknown) =>
-      showError('Setting not saved', error),
-    );
+    savePreferences({ ...preferences, ...changes }).catch((error: unknown) => {
+      // The store still holds `preferences`, so only the cached value needs this write.
+      void Promise.allSettled([savePreferences(preferences)]);
+      showError('Setting not saved', error);
+    });
   }
 
   return (
