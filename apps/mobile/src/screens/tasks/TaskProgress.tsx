@@ -17,12 +17,12 @@ export function TaskProgress({ task }: { task: Task }) {
         trailing={<TaskStatusButtons task={task} />}
       />
       {task.startedAt !== null && (
-        <ListItem title="Started" value={formatTimestamp(task.startedAt)} />
+        <ListItem title="Started" detail={formatTimestamp(task.startedAt)} />
       )}
       {task.finishedAt !== null && (
-        <ListItem title="Finished" value={formatTimestamp(task.finishedAt)} />
+        <ListItem title="Finished" detail={formatTimestamp(task.finishedAt)} />
       )}
-      {duration !== null && <ListItem title="Took" value={formatDuration(duration)} />}
+      {duration !== null && <ListItem title="Took" detail={formatDuration(duration)} />}
     </ListGroup>
   );
 }
