@@ -29,6 +29,25 @@ test('restores a saved file, with its photos, after everything is erased', async
   await expect(page.locator('img[src*="photos/"]').first()).not.toHaveJSProperty('naturalWidth', 0);
 });
 
+test('keeps a setting that was changed after a restore', async ({ page }) => {
+  await openPreview(page, 'sample');
+  await openBackupScreen(page);
+  await clickButton(page, 'Back up on this device');
+  await page.getByText(BACKUP_SIZE_PATTERN).click();
+  await clickButton(page, 'Restore');
+  await confirmRestore(page);
+  await clickButton(page, 'OK');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Settings');
+  await page.getByRole('radio', { name: 'A4' }).click();
+
+  await openPreview(page);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await clickButton(page, 'Settings');
+
+  await expect(page.getByRole('radio', { name: 'A4' })).toBeChecked();
+});
+
 test('keeps no backup after Cancel', async ({ page }) => {
   await openPreview(page, 'sample');
   await openBackupScreen(page);

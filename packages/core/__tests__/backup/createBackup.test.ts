@@ -5,7 +5,7 @@ import { TABLE_KEYS } from '../../src/backup/schema';
 import { listStoredBackups } from '../../src/backup/storedBackups';
 import { InsufficientStorageError, OperationCancelledError } from '../../src/errors';
 import type { FileStore } from '../../src/files/fileStore';
-import { runUnzipTest } from '../support/archives';
+import { flipBit, runUnzipTest } from '../support/archives';
 import { insertFullCollection, TEST_PREFERENCES } from '../support/fullCollection';
 import { insertItem } from '../support/records';
 import { listDatabaseTables } from '../support/storedData';
@@ -131,6 +131,20 @@ describe('stores no backup', () => {
         const alterPdf = (bytes: Uint8Array) =>
           Buffer.from(Buffer.from(bytes).toString('latin1').replace('%PDF', '%PDX'), 'latin1');
         return { ...writer, appendBytes: (bytes) => writer.appendBytes(alterPdf(bytes)) };
+      },
+    }));
+
+    await expect(createBackup(context, TEST_PREFERENCES)).rejects.toThrow(BackupVerificationError);
+    expect(await listStoredBackups(context.files)).toEqual([]);
+  });
+
+  test('when storage silently alters the manifest entry', async () => {
+    const context = await createDevice((files) => ({
+      async openReader(path) {
+        // Offset 100 is within the data of the first entry, which is the manifest.
+        if (path.endsWith('/archive'))
+          await files.writeBytes(path, flipBit(await files.readBytes(path), 100 * 8));
+        return files.openReader(path);
       },
     }));
 

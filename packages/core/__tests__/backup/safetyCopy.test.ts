@@ -104,3 +104,18 @@ test('cancelling a safety copy is not a SafetyCopyError', async () => {
     eraseAllData(context, TEST_PREFERENCES, { signal: AbortSignal.abort() }),
   ).rejects.toThrow(OperationCancelledError);
 });
+
+test('an erase that is cancelled as its safety copy is stored changes nothing', async () => {
+  const { context, data } = await createBackedUpDevice();
+  const controller = new AbortController();
+  const moveFile = (sourcePath: string, targetPath: string) => {
+    controller.abort();
+    return context.files.moveFile(sourcePath, targetPath);
+  };
+  const cancellingContext = { ...context, files: { ...context.files, moveFile } };
+
+  await expect(
+    eraseAllData(cancellingContext, TEST_PREFERENCES, { signal: controller.signal }),
+  ).rejects.toThrow(OperationCancelledError);
+  expect(await readStoredData(context)).toEqual(data);
+});

@@ -83,7 +83,7 @@ export function EraseDataScreen() {
             <EmptyView
               picture="broom"
               title="Yardbook is empty"
-              message="To undo an erase, restore its safety copy."
+              message="To bring records back, restore a safety copy or a backup."
             >
               <Button
                 label="Open Backup & Restore"
