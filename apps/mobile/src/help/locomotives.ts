@@ -12,7 +12,7 @@ export const LOCOMOTIVE_HELP: HelpPages<LocomotiveRoutes & { Roster: undefined }
       },
       {
         heading: 'Find a locomotive',
-        text: 'Search by road, number, model, maker, address, decoder, storage location or notes. The buttons under the search box show only the locomotives that are available, in the shop, stored or retired. The button inside the search box changes the order.',
+        text: 'Search by road, number, model, maker, address, decoder, storage or notes. The buttons under the search box show only the locomotives that are available, in the shop, stored or retired. The button inside the search box changes the order.',
       },
       {
         heading: 'Shared addresses',

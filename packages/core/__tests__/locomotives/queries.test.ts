@@ -44,6 +44,7 @@ test.each([
   ['ignores case and accents', 'cd', ['754']],
   ['requires every word, in any order', 'gp38 bn', ['2085']],
   ['finds an address', '4321', ['2085']],
+  ['finds a storage box', 'box 17', ['2085']],
   ['treats % as text', '%', ['754']],
   ['treats _ as text', '_', []],
   ['treats a quote as text', "' OR 1=1 --", []],
@@ -55,7 +56,7 @@ test.each([
     model: 'Brejlovec',
     notes: '90% speed',
   });
-  await insertLocomotive(context, { control: 'DCC', dccAddress: 4321 });
+  await insertLocomotive(context, { control: 'DCC', dccAddress: 4321, storageBox: '17' });
 
   expect(await listRoadNumbers(context, { search })).toEqual(expectedRoadNumbers);
 });

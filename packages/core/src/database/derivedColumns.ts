@@ -1,5 +1,5 @@
 import { joinParts } from '../text/joinParts';
-import { formatControl } from '../text/labels';
+import { formatControl, formatLocomotiveStorage } from '../text/labels';
 import { createNameKey, createSortKey, normalizeText } from '../text/normalization';
 import type { Records, TableName } from './tables';
 
@@ -48,7 +48,7 @@ const DERIVE_FUNCTIONS: {
         locomotive.manufacturer,
         formatControl(locomotive),
         locomotive.decoder,
-        locomotive.storageLocation,
+        formatLocomotiveStorage(locomotive),
         locomotive.notes,
       ],
     ),
