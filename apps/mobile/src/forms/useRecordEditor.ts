@@ -51,6 +51,7 @@ export function useRecordEditor<Values extends FieldValues, Result>({
   });
   const [hasUnsavedDraft, setHasUnsavedDraft] = useState(draft !== undefined);
   const [focusRequest, setFocusRequest] = useState<{ fieldName: Path<Values> }>();
+  const [resetCount, setResetCount] = useState(0);
   const isSubmitting = useRef(false);
   const isLeaving = useRef(false);
   const hasChanges = form.formState.isDirty || hasUnsavedDraft;
@@ -82,6 +83,7 @@ export function useRecordEditor<Values extends FieldValues, Result>({
   /** Makes `values` the saved state, for an editor that stays open after a save. */
   function resetEditor(values: Values) {
     setHasUnsavedDraft(false);
+    setResetCount((count) => count + 1);
     form.reset(values);
   }
 
@@ -117,5 +119,11 @@ export function useRecordEditor<Values extends FieldValues, Result>({
     submitForm,
     leaveEditor,
     resetEditor,
+    /** As the key of the form's content, it makes each new entry start at the top. */
+    resetCount,
   };
 }
+
+export type RecordEditor<Values extends FieldValues> = ReturnType<
+  typeof useRecordEditor<Values, unknown>
+>;

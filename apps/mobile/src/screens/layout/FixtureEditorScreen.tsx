@@ -2,7 +2,6 @@ import { getRecord } from '@yardbook/core/database/readRecords';
 import type { Database } from '@yardbook/core/database/tables';
 import { deleteFixture, saveFixture } from '@yardbook/core/layout/commands';
 import { FIXTURE_KINDS, fixtureInputSchema, type FixtureInput } from '@yardbook/core/layout/schema';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Screen } from '../../components/Screen';
 import { DeleteMenu } from '../../forms/DeleteMenu';
@@ -36,9 +35,7 @@ async function getFixtureEditorData(database: Database, { locationId, kind, id }
 function FixtureEditor({ params, data }: { params: Params; data: FixtureEditorData }) {
   const { locationId, id } = params;
   const showToast = useShowToast();
-  // Remounts the fields after "Save and add another", which focuses the name.
-  const [savedCount, setSavedCount] = useState(0);
-  const { form, isSaving, submitForm, leaveEditor, resetEditor } = useRecordEditor({
+  const { form, isSaving, submitForm, leaveEditor, resetEditor, resetCount } = useRecordEditor({
     schema: fixtureInputSchema,
     initialValues: data.initialValues,
     saveValues: (context, values) => saveFixture(context, values, { locationId, id }),
@@ -53,7 +50,6 @@ function FixtureEditor({ params, data }: { params: Params; data: FixtureEditorDa
 
   function startNextEntry({ name }: FixtureInput) {
     showToast(`${name} saved`);
-    setSavedCount(savedCount + 1);
     resetEditor({ kind, name: '', notes: null });
   }
 
@@ -71,7 +67,7 @@ function FixtureEditor({ params, data }: { params: Params; data: FixtureEditorDa
         )
       }
     >
-      <ScrollContent key={savedCount}>
+      <ScrollContent key={resetCount}>
         <FormChoiceField
           control={control}
           name="kind"

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { getRecord } from '@yardbook/core/database/readRecords';
 import { saveLocation } from '@yardbook/core/layout/commands';
 import { locationInputSchema, type LocationInput } from '@yardbook/core/layout/schema';
-import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { FormTextField } from '../../forms/FormTextField';
@@ -25,9 +24,7 @@ function LocationEditor({
 }: Params & { initialValues: LocationInput }) {
   const navigation = useNavigation();
   const showToast = useShowToast();
-  // Remounts the fields after "Save and add another", which focuses the name.
-  const [savedCount, setSavedCount] = useState(0);
-  const { form, isSaving, submitForm, leaveEditor, resetEditor } = useRecordEditor({
+  const { form, isSaving, submitForm, leaveEditor, resetEditor, resetCount } = useRecordEditor({
     schema: locationInputSchema,
     initialValues,
     saveValues: (context, values) => saveLocation(context, values, id),
@@ -47,13 +44,12 @@ function LocationEditor({
 
   function startNextEntry({ name }: LocationInput) {
     showToast(`${name} saved`);
-    setSavedCount(savedCount + 1);
     resetEditor(BLANK_LOCATION);
   }
 
   return (
     <Screen title="Location">
-      <ScrollContent key={savedCount}>
+      <ScrollContent key={resetCount}>
         <FormTextField
           control={form.control}
           name="name"

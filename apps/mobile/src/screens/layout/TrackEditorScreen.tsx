@@ -4,7 +4,6 @@ import type { Database } from '@yardbook/core/database/tables';
 import { deleteTrack, saveTrack } from '@yardbook/core/layout/commands';
 import { listJobNamesByTrack } from '@yardbook/core/layout/queries';
 import { TRACK_TYPES, trackInputSchema, type TrackInput } from '@yardbook/core/layout/schema';
-import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { formatNameList } from '../../errors/nameList';
 import { DeleteMenu } from '../../forms/DeleteMenu';
@@ -48,9 +47,7 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
   const { initialValues, locationName, jobNames } = data;
   const navigation = useNavigation();
   const showToast = useShowToast();
-  // Remounts the fields after "Save and add another", which focuses the name.
-  const [savedCount, setSavedCount] = useState(0);
-  const { form, isSaving, submitForm, leaveEditor, resetEditor } = useRecordEditor({
+  const { form, isSaving, submitForm, leaveEditor, resetEditor, resetCount } = useRecordEditor({
     schema: trackInputSchema,
     initialValues,
     saveValues: (context, values) => saveTrack(context, values, { locationId, id }),
@@ -69,7 +66,6 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
 
   function startNextEntry({ name, type }: TrackInput) {
     showToast(`${name} saved`);
-    setSavedCount(savedCount + 1);
     resetEditor({ ...BLANK_TRACK, type });
   }
 
@@ -88,7 +84,7 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
         )
       }
     >
-      <ScrollContent key={savedCount}>
+      <ScrollContent key={resetCount}>
         <FormTextField
           control={control}
           name="name"

@@ -4,7 +4,7 @@ import { FormNumberField } from '../../forms/FormNumberField';
 import { FormTextField } from '../../forms/FormTextField';
 import { FieldRow } from '../../ui/FieldRow';
 
-export function BasicAFields() {
+export function BasicAFields({ focusesNumber }: { focusesNumber: boolean }) {
   const { control } = useFormContext<LocomotiveInput>();
   return (
     <>
@@ -19,6 +19,7 @@ export function BasicAFields() {
         control={control}
         name="roadNumber"
         label="Road number"
+        autoFocus={focusesNumber}
         isRequired
         autoCapitalize="characters"
         keyboardType="numbers-and-punctuation"

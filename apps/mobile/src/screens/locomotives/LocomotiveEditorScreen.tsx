@@ -13,14 +13,13 @@ import { PhotoField } from '../../components/PhotoField';
 import { useEditorPhotos } from '../../components/photos/useEditorPhotos';
 import { Screen } from '../../components/Screen';
 import { EditorLoader } from '../../forms/EditorLoader';
-import { SaveFooter } from '../../forms/SaveFooter';
+import { RecordFooter } from '../../forms/RecordFooter';
 import { useRecordEditor } from '../../forms/useRecordEditor';
 import type { EditorParams, RouteProps } from '../../navigation/screenMap';
 import { useServices } from '../../services/ServicesContext';
 import { createOptions } from '../../ui/options';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { useShowToast } from '../../ui/Toast';
 import { BasicAFields } from './BasicAFields';
 import { BasicBFields } from './BasicBFields';
 import { FunctionFields } from './FunctionFields';
@@ -49,10 +48,9 @@ type LocomotiveEditorProps = EditorParams<LocomotiveInput> & { initialValues: Lo
 
 function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
   const { getNow } = useServices();
-  const showToast = useShowToast();
   const [tab, setTab] = useState<Tab>('Basic A');
   const [schema] = useState(() => createLocomotiveInputSchema(getNow().getFullYear()));
-  const { form, hasChanges, isSaving, submitForm, leaveEditor, resetEditor } = useRecordEditor({
+  const editor = useRecordEditor({
     schema,
     initialValues,
     draft,
@@ -61,18 +59,8 @@ function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
     onInvalidField: (fieldName) =>
       setTab(TABS.find((name) => TAB_FIELDS[name].includes(fieldName)) ?? tab),
   });
+  const { form, hasChanges, leaveEditor, resetCount } = editor;
   useEditorPhotos(form);
-
-  function closeAfterSave(values: LocomotiveInput) {
-    showToast(`${formatLocomotiveName(values)} saved`);
-    leaveEditor();
-  }
-
-  function startNextEntry(values: LocomotiveInput) {
-    showToast(`${formatLocomotiveName(values)} saved`);
-    resetEditor(createNextEntry(values));
-    setTab('Basic A');
-  }
 
   return (
     <FormProvider {...form}>
@@ -89,7 +77,7 @@ function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
           )
         }
       >
-        <ScrollContent>
+        <ScrollContent key={resetCount}>
           <LocomotiveSummary control={form.control} />
           <SegmentedControl
             label="Sections"
@@ -97,15 +85,17 @@ function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
             value={tab}
             onChange={setTab}
           />
-          {tab === 'Basic A' && <BasicAFields />}
+          {tab === 'Basic A' && <BasicAFields focusesNumber={resetCount > 0} />}
           {tab === 'Basic B' && <BasicBFields locomotiveId={id} />}
           {tab === 'Functions' && <FunctionFields locomotiveId={id} />}
           {tab === 'Photos' && <PhotoField />}
         </ScrollContent>
-        <SaveFooter
-          isSaving={isSaving}
-          onSave={() => submitForm(closeAfterSave)}
-          onSaveAndAddAnother={id ? undefined : () => submitForm(startNextEntry)}
+        <RecordFooter
+          editor={editor}
+          isNew={!id}
+          formatName={formatLocomotiveName}
+          createNextEntry={createNextEntry}
+          onNextEntry={() => setTab('Basic A')}
         />
       </Screen>
     </FormProvider>

@@ -11,13 +11,12 @@ import { Screen } from '../../components/Screen';
 import { usePreferences } from '../../data/preferences';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { FormTextField } from '../../forms/FormTextField';
-import { SaveFooter } from '../../forms/SaveFooter';
+import { RecordFooter } from '../../forms/RecordFooter';
 import { useRecordEditor } from '../../forms/useRecordEditor';
 import type { EditorParams, RouteProps } from '../../navigation/screenMap';
 import { useServices } from '../../services/ServicesContext';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { useShowToast } from '../../ui/Toast';
 import { createCarFormSchema, toCarFormValues, toCarInput, type CarFormValues } from './carForm';
 import { CarMenu } from './CarMenu';
 import { CarSummary } from './CarSummary';
@@ -40,29 +39,16 @@ const FIELD_ORDER: (keyof CarFormValues)[] = [
 
 function CarEditor({ id, draft, initialCar }: EditorParams<CarInput> & { initialCar: CarInput }) {
   const { getNow } = useServices();
-  const showToast = useShowToast();
   const [schema] = useState(() => createCarFormSchema(getNow().getFullYear()));
-  const { form, hasChanges, isSaving, submitForm, leaveEditor, resetEditor } = useRecordEditor({
+  const editor = useRecordEditor({
     schema,
     initialValues: toCarFormValues(initialCar),
     draft,
     saveValues: (context, values: CarFormValues) => saveCar(context, toCarInput(values), id),
     fieldOrder: FIELD_ORDER,
   });
+  const { form, hasChanges, leaveEditor, resetCount } = editor;
   useEditorPhotos(form);
-  // Remounts the fields after "Save and add another", which scrolls to the top and focuses Number.
-  const [savedCarCount, setSavedCarCount] = useState(0);
-
-  function closeAfterSave(values: CarFormValues) {
-    showToast(`${formatCarName(values)} saved`);
-    leaveEditor();
-  }
-
-  function startNextEntry(values: CarFormValues) {
-    showToast(`${formatCarName(values)} saved`);
-    resetEditor(toCarFormValues(createNextCarEntry(values)));
-    setSavedCarCount(savedCarCount + 1);
-  }
 
   return (
     <FormProvider {...form}>
@@ -79,9 +65,9 @@ function CarEditor({ id, draft, initialCar }: EditorParams<CarInput> & { initial
           )
         }
       >
-        <ScrollContent key={savedCarCount}>
+        <ScrollContent key={resetCount}>
           <CarSummary control={form.control} />
-          <IdentityFields carId={id} focusesNumber={savedCarCount > 0} />
+          <IdentityFields carId={id} focusesNumber={resetCount > 0} />
           <WeightFields />
           <LoadFields />
           <PhotoField />
@@ -94,10 +80,11 @@ function CarEditor({ id, draft, initialCar }: EditorParams<CarInput> & { initial
           />
           <FormTextField control={form.control} name="notes" label="Notes" multiline />
         </ScrollContent>
-        <SaveFooter
-          isSaving={isSaving}
-          onSave={() => submitForm(closeAfterSave)}
-          onSaveAndAddAnother={id ? undefined : () => submitForm(startNextEntry)}
+        <RecordFooter
+          editor={editor}
+          isNew={!id}
+          formatName={formatCarName}
+          createNextEntry={(values) => toCarFormValues(createNextCarEntry(values))}
         />
       </Screen>
     </FormProvider>
