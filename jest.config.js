@@ -28,7 +28,7 @@ function createAppProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedOptions,

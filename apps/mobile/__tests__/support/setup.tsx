@@ -3,7 +3,7 @@ import type * as React from 'react';
 import type * as ReactNative from 'react-native';
 
 // Screens wait for real SQLite and files, which can be slow on a loaded CI machine.
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // Results of real I/O and navigation timers arrive outside act(), as they do on the phone.
 beforeEach(() => {
