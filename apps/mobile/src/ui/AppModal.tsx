@@ -21,7 +21,7 @@ export function Scrim({ onPress }: { onPress: () => void }) {
       aria-hidden
       tabIndex={-1}
       onPress={onPress}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
     />
   );
 }
@@ -61,3 +61,8 @@ export function AppModal({
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  // Blocks touches through the fade-out too, so that none precedes the action that follows it.
+  scrim: { pointerEvents: 'auto' },
+});
