@@ -78,6 +78,26 @@ test.each([
   );
 });
 
+test.each([
+  ['box', ['BN 3', 'ATSF 49212']],
+  ['atsf box', ['ATSF 49212']],
+  ['box 17', ['ATSF 1']],
+  ['17 box', ['ATSF 1']],
+  ['blue box', ['BN 2']],
+])('finds a locomotive by its box only when "%s" names the box', async (search, expectedTitles) => {
+  const context = await createTestContext();
+  await insertLocomotive(context, { roadName: 'ATSF', roadNumber: '1', storageBox: '17' });
+  await insertLocomotive(context, { roadNumber: '2', storageBox: 'Blue box' });
+  await insertLocomotive(context, { roadNumber: '3', model: 'Boxcab', storageBox: '4' });
+  await insertCar(context, { carType: 'Boxcar' });
+
+  const previews = await searchAllGroups(context.database, search);
+
+  expect(previews.flatMap((preview) => preview.firstMatches).map((match) => match.title)).toEqual(
+    expectedTitles,
+  );
+});
+
 test('finds an item by its category', async () => {
   const context = await createTestContext();
   await insertItem(context, {

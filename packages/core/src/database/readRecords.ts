@@ -22,20 +22,15 @@ export async function getRecord<T extends Exclude<TableName, 'JobLoco' | 'Column
   return record;
 }
 
-/** Bounds the SQL expression depth when a long text is pasted into a search field. */
-export const MAX_SEARCH_TERM_COUNT = 20;
-
 /**
  * True when each word of `search` occurs in one of the `searchText` columns named in `columns`.
  * Uses instr rather than LIKE, so that % and _ are ordinary characters.
  */
 export function matchSearch(search: string, ...columns: string[]) {
-  const conditions = splitSearchTerms(search)
-    .slice(0, MAX_SEARCH_TERM_COUNT)
-    .map((term) => {
-      const alternatives = columns.map((column) => sql`instr(${sql.ref(column)}, ${term}) > 0`);
-      return sql`(${sql.join(alternatives, sql` or `)})`;
-    });
+  const conditions = splitSearchTerms(search).map((term) => {
+    const alternatives = columns.map((column) => sql`instr(${sql.ref(column)}, ${term}) > 0`);
+    return sql`(${sql.join(alternatives, sql` or `)})`;
+  });
   return conditions.length === 0
     ? sql<SqlBool>`true`
     : sql<SqlBool>`(${sql.join(conditions, sql` and `)})`;

@@ -1,10 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
-import {
-  getRecord,
-  matchSearch,
-  MAX_SEARCH_TERM_COUNT,
-  type PageRange,
-} from '../database/readRecords';
+import { getRecord, matchSearch, type PageRange } from '../database/readRecords';
 import type { Database } from '../database/tables';
 import { listPhotos, selectCoverThumbnail } from '../photos/ownedPhotos';
 import { splitSearchTerms } from '../text/normalization';
@@ -44,8 +39,7 @@ function matchItemOrCategory(term: string) {
 function selectMatchingItems(database: Database, filter: ItemFilter) {
   const { search = '', categoryId, forSale, needsReorder } = filter;
   let query = database.selectFrom('InventoryItem');
-  for (const term of splitSearchTerms(search).slice(0, MAX_SEARCH_TERM_COUNT))
-    query = query.where(matchItemOrCategory(term));
+  for (const term of splitSearchTerms(search)) query = query.where(matchItemOrCategory(term));
   if (categoryId !== undefined) query = query.where('categoryId', 'is', categoryId);
   if (forSale) query = query.where('forSale', '=', true);
   if (needsReorder) query = query.where(NEEDS_REORDER);

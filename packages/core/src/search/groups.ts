@@ -12,6 +12,7 @@ import {
   formatLocomotiveStorage,
   TASK_STATUS_LABELS,
 } from '../text/labels';
+import { matchLocomotiveSearch } from './matchLocomotive';
 
 export interface SearchMatch {
   id: string;
@@ -52,7 +53,7 @@ const locomotives = defineGroup(
       .select(['id', 'roadName', 'roadNumber', 'model', 'manufacturer', 'availability'])
       .select(['storageLocation', 'storageBox', 'storageShelf'])
       .select(selectCoverThumbnail('loco', 'Locomotive.id'))
-      .where(matchSearch(search, 'searchText'))
+      .where(matchLocomotiveSearch(search))
       .orderBy('sortKey')
       .orderBy('id'),
   (row) => ({

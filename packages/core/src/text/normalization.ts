@@ -26,8 +26,11 @@ export function normalizeText(text: string): string {
     .replace(REPLACEABLE, (character) => ASCII_EQUIVALENTS[character] ?? character);
 }
 
+/** Bounds the SQL expression depth when a long text is pasted into a search field. */
+const MAX_SEARCH_TERM_COUNT = 20;
+
 export function splitSearchTerms(search: string): string[] {
-  return normalizeText(search).split(/\s+/).filter(Boolean);
+  return normalizeText(search).split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
 }
 
 const MAX_SORT_KEY_SOURCE_LENGTH = 200;
