@@ -112,3 +112,14 @@ test('combines a search of the address with the type filter', async () => {
 
   expect(references.map(({ title }) => title)).toEqual(['Bus']);
 });
+
+test.each([
+  ['its scheme', `example.com/${'a'.repeat(19_985)}`],
+  ['its encoded spaces', `https://example.com/${'a '.repeat(6000)}`],
+])('rejects a link that exceeds the text limit with %s', async (_description, url) => {
+  const context = await createTestContext();
+
+  await expect(saveReference(context, buildLink('Long link', url))).rejects.toMatchObject({
+    issues: [{ path: ['url'], message: 'Use at most 20,000 characters.' }],
+  });
+});

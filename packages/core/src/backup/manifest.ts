@@ -36,8 +36,8 @@ function parseJson(text: string): unknown {
 }
 
 /**
- * MAX_TEXT_LENGTH limits input, not storage: text that the app joins or escapes after validation
- * can exceed it, and one such row must not invalidate every backup that contains it.
+ * MAX_TEXT_LENGTH limits input, not storage: a version 1 backup can hold longer text, and one such
+ * row must not invalidate it.
  */
 function isTextLengthIssue(issue: z.core.$ZodIssue): boolean {
   return issue.code === 'too_big' && issue.origin === 'string' && issue.maximum === MAX_TEXT_LENGTH;

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { createStoredPathSchema, PDF_DIRECTORY } from '../files/paths';
-import { createRequiredTextSchema, idSchema, optionalTextSchema } from '../validation/fields';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  optionalTextSchema,
+  requireField,
+} from '../validation/fields';
 import { parseWebUrl } from './webUrl';
 
 export const REFERENCE_TYPES = ['Manual', 'Wiring', 'Link', 'Other'] as const;
@@ -17,7 +22,10 @@ export const referenceSchema = z.object({
 export const referenceInputSchema = referenceSchema
   .omit({ id: true })
   .superRefine(({ url, fileUri }, context) => {
-    if (fileUri !== null || parseWebUrl(url ?? '') !== null) return;
+    const webUrl = parseWebUrl(url ?? '');
+    // Completing and encoding the address can take it over the text limit.
+    requireField(context, 'url', optionalTextSchema.safeParse(webUrl));
+    if (fileUri !== null || webUrl !== null) return;
     const message = url
       ? 'Enter a web address such as example.com. Only http and https links can be opened.'
       : 'Enter a web address.';
