@@ -1,10 +1,6 @@
 import type { SqlDriver } from '@yardbook/core/database/sqlDriver';
+import { runAsync } from '@yardbook/core/promises';
 import sqlite from 'node-sqlite3-wasm';
-
-/** Runs a synchronous call so that an exception becomes a rejection, as on the phone. */
-function runAsync<T>(callback: () => T): Promise<T> {
-  return Promise.resolve().then(callback);
-}
 
 export function createNodeSqlDriver(fileName = ':memory:'): SqlDriver {
   const connection = new sqlite.Database(fileName);

@@ -1,4 +1,5 @@
 import { OperationCancelledError } from './errors';
+import { yieldToEventLoop } from './promises';
 
 export interface OperationOptions {
   signal?: AbortSignal;
@@ -16,8 +17,7 @@ export function createProgressReporter({ signal, onProgress }: OperationOptions)
   return async (fraction) => {
     if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
       onProgress?.(fraction);
-      // setImmediate is a microtask in React Native; only a timer lets rendering and touches run.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       lastYieldTime = Date.now();
     }
     if (signal?.aborted) throw new OperationCancelledError();

@@ -1,20 +1,11 @@
 import { splitIntoChunks } from '@yardbook/core/arrays';
 import type { FileEntry, FileReader, FileStore, FileWriter } from '@yardbook/core/files/fileStore';
+import { runAsync, yieldToEventLoop } from '@yardbook/core/promises';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 // Writes and size queries block the JavaScript thread, so they run in chunks of these sizes.
 const WRITE_CHUNK_BYTES = 1024 * 1024;
 const LIST_CHUNK_FILE_COUNT = 200;
-
-/** setImmediate is a microtask in React Native; only a timer lets rendering and touches run. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
-/** Runs a synchronous native call so that an exception becomes a rejection. */
-export function runAsync<T>(callback: () => T): Promise<T> {
-  return new Promise((resolve) => resolve(callback()));
-}
 
 export function resolveFile(path: string): File {
   return new File(Paths.document, path);

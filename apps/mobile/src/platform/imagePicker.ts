@@ -1,3 +1,4 @@
+import { runAsync } from '@yardbook/core/promises';
 import { File } from 'expo-file-system';
 import {
   getPendingResultAsync,
@@ -8,7 +9,6 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import type { ImagePicker, ImagePickResult, PickedImage } from '../services/types';
-import { runAsync } from './fileStore';
 import { hasErrorCode } from './nativeErrors';
 
 // Quality 1 skips the picker's own full-size decode. Photo intake re-encodes every image.
