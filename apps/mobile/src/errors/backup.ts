@@ -3,6 +3,7 @@ import {
   CorruptBackupError,
   NewerBackupError,
   NotABackupError,
+  UnreadableFilesError,
   UnsupportedBackupError,
 } from '@yardbook/core/backup/errors';
 
@@ -17,5 +18,7 @@ export function describeBackupError(error: unknown): string | undefined {
     return 'This file was zipped in a way Yardbook can’t open, such as with a password. Use the original backup. Your records have not changed.';
   if (error instanceof BackupVerificationError)
     return 'The new backup didn’t pass its check, so it wasn’t kept. Try again. Your records have not changed.';
+  if (error instanceof UnreadableFilesError)
+    return 'A photo or PDF on this phone can’t be read. Make a backup first: it saves everything else, and tells you what it left out.';
   return undefined;
 }

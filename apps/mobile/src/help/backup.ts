@@ -19,6 +19,10 @@ export const BACKUP_HELP: HelpPages<BackupRoutes> = {
         text: 'Tap one to restore it, share it, save it to a folder or delete it. Yardbook never deletes a backup by itself.',
       },
       {
+        heading: 'A missing or damaged photo',
+        text: 'If a photo or PDF is gone from the phone or can’t be read, Yardbook backs up everything else and names the record it belongs to.',
+      },
+      {
         heading: 'Moving to a new phone',
         text: 'On the old phone, use Choose location. On the new one, tap “Restore from a file” and pick the file whose name ends in .mrrbak.',
       },

@@ -25,6 +25,24 @@ export async function createBackedUpDevice() {
   return { context, ...collection, backupBytes, data: await readStoredData(context) };
 }
 
+/** Returns a context in which the file at `deniedPath` exists, but every read of it rejects. */
+export function denyReads(context: CoreContext, deniedPath: string): CoreContext {
+  const { files } = context;
+  const guardRead =
+    <T>(read: (path: string) => Promise<T>) =>
+    (path: string) =>
+      path === deniedPath ? Promise.reject(new Error(`EIO: ${path}`)) : read(path);
+  return {
+    ...context,
+    files: {
+      ...files,
+      calculateMd5: guardRead((path) => files.calculateMd5(path)),
+      openReader: guardRead((path) => files.openReader(path)),
+      readBytes: guardRead((path) => files.readBytes(path)),
+    },
+  };
+}
+
 export async function restoreBytes(context: CoreContext, backupBytes: Uint8Array) {
   await context.files.writeBytes('picked', backupBytes);
   return restoreBackup(context, 'picked', createPreferenceStore());

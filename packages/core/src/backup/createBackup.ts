@@ -10,7 +10,12 @@ import {
 } from '../progress';
 import { readBackup } from './backupReader';
 import { readCrcCache, writeCrcCache, type Crc32ByMd5 } from './crcCache';
-import { BackupVerificationError, CorruptBackupError, NotABackupError } from './errors';
+import {
+  BackupVerificationError,
+  CorruptBackupError,
+  NotABackupError,
+  UnreadableFilesError,
+} from './errors';
 import { processFiles } from './mediaFiles';
 import type { MissingFileOwner } from './missingFiles';
 import { MANIFEST_NAME, type BackupFile } from './schema';
@@ -93,12 +98,15 @@ export function writeBackup(
   const createdAt = context.getNow();
   return runInTemporaryDirectory(context, async (directory) => {
     const manifestPath = `${directory}/${MANIFEST_NAME}`;
-    const { backupFiles, missingFileOwners } = await writeManifest(
+    const { backupFiles, unreadablePaths, missingFileOwners } = await writeManifest(
       context,
       manifestPath,
       { createdAt: createdAt.toISOString(), preferences },
       scaleProgress(reportProgress, 0, 0.1),
     );
+    // The operation that follows a safety copy deletes the files, which may become readable again.
+    if (kind !== 'manual' && unreadablePaths.length > 0)
+      throw new UnreadableFilesError(unreadablePaths);
     const pendingBackup = {
       manifestPath,
       archivePath: `${directory}/archive`,

@@ -14,6 +14,12 @@ export class UnsupportedBackupError extends Error {}
 /** A backup that was just written did not read back as written. */
 export class BackupVerificationError extends Error {}
 
+export class UnreadableFilesError extends Error {
+  constructor(paths: readonly string[]) {
+    super(`Cannot read ${paths.length} file(s), first ${String(paths[0])}`);
+  }
+}
+
 /** The safety copy before a restore or an erase failed with `cause`. No data has changed. */
 export class SafetyCopyError extends Error {
   constructor(cause: unknown) {

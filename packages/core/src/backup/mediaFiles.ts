@@ -1,3 +1,4 @@
+import type { FileStore } from '../files/fileStore';
 import { scaleProgress, type ProgressReporter } from '../progress';
 
 interface SizedFile {
@@ -27,4 +28,12 @@ export async function processFiles<T extends SizedFile>(
     await processFile(file, scaleProgress(reportProgress, start, end));
     await reportProgress(end);
   }
+}
+
+/** Resolves to null for an unreadable file. Reads twice, so that a transient error does not count. */
+export function calculateMd5IfReadable(files: FileStore, path: string): Promise<string | null> {
+  return files
+    .calculateMd5(path)
+    .catch(() => files.calculateMd5(path))
+    .catch(() => null);
 }

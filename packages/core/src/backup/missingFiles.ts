@@ -3,7 +3,7 @@ import { listPhotoPaths } from '../photos/photoPaths';
 import type { Photo } from '../photos/schema';
 import { formatCarName, formatLocomotiveName } from '../text/labels';
 
-/** A record whose photo or PDF does not exist. */
+/** A record whose photo or PDF does not exist or cannot be read. */
 export interface MissingFileOwner {
   id: string;
   ownerType: Photo['ownerType'] | 'reference';

@@ -52,7 +52,7 @@ export const headerSchema = versionSchema.extend({
   createdAt: timestampSchema,
   preferences: preferencesSchema,
   files: z.array(backupFileSchema),
-  /** Paths that records reference, but that did not exist when the backup was made. */
+  /** Paths that records reference, but that were absent or unreadable when the backup was made. */
   missingFiles: z.array(mediaPathSchema),
 });
 

@@ -4,7 +4,12 @@ import { PDF_DIRECTORY, PHOTO_DIRECTORY } from '../files/paths';
 import type { ProgressReporter } from '../progress';
 import type { BackupReader } from './backupReader';
 import type { Manifest } from './manifest';
-import { findLargestFileBytes, processFiles, sumFileBytes } from './mediaFiles';
+import {
+  calculateMd5IfReadable,
+  findLargestFileBytes,
+  processFiles,
+  sumFileBytes,
+} from './mediaFiles';
 import type { BackupFile } from './schema';
 import { sumRecordCounts } from './tableData';
 
@@ -24,7 +29,8 @@ async function chooseTargetPath(
 ): Promise<string | null> {
   const localByteCount = await files.getFileSize(path);
   if (localByteCount === null) return path;
-  if (localByteCount === byteCount && (await files.calculateMd5(path)) === md5) return null;
+  if (localByteCount === byteCount && (await calculateMd5IfReadable(files, path)) === md5)
+    return null;
   // The local file is damaged, but it belongs to the current data until the restore commits.
   return path.startsWith(PDF_DIRECTORY)
     ? `${PDF_DIRECTORY}/${createId()}.pdf`

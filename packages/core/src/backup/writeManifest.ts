@@ -6,7 +6,12 @@ import type { FileStore } from '../files/fileStore';
 import { assertFreeSpace } from '../files/freeSpace';
 import { PDF_DIRECTORY, PHOTO_DIRECTORY } from '../files/paths';
 import { scaleProgress, type ProgressReporter } from '../progress';
-import { findLargestFileBytes, processFiles, sumFileBytes } from './mediaFiles';
+import {
+  calculateMd5IfReadable,
+  findLargestFileBytes,
+  processFiles,
+  sumFileBytes,
+} from './mediaFiles';
 import { listMissingFileOwners, type MissingFileOwner } from './missingFiles';
 import { FORMAT_VERSION, TABLE_KEYS, type BackupFile, type BackupHeader } from './schema';
 import { countRecords, readTablePages, sumRecordCounts, TABLE_NAMES } from './tableData';
@@ -18,6 +23,8 @@ type AppendText = (text: string) => Promise<void>;
 
 interface Snapshot {
   backupFiles: BackupFile[];
+  /** Files that exist but cannot be read. The manifest lists them as missing. */
+  unreadablePaths: string[];
   missingFileOwners: MissingFileOwner[];
 }
 
@@ -77,20 +84,25 @@ async function writeSnapshot(
   await assertFreeSpace(files, calculateRequiredBytes(presentFiles, recordCount));
 
   const backupFiles: BackupFile[] = [];
+  const unreadablePaths: string[] = [];
   await processFiles(presentFiles, scaleProgress(reportProgress, 0, 0.7), async (file) => {
-    backupFiles.push({ ...file, md5: await files.calculateMd5(file.path) });
+    const md5 = await calculateMd5IfReadable(files, file.path);
+    if (md5 === null) unreadablePaths.push(file.path);
+    else backupFiles.push({ ...file, md5 });
   });
+  const missingFiles = [...missingPaths, ...unreadablePaths];
   const header: BackupHeader = {
     formatVersion: FORMAT_VERSION,
     ...fields,
     files: backupFiles,
-    missingFiles: [...missingPaths],
+    missingFiles,
   };
   // The header's closing brace is dropped, so that `tables` can follow in the same object.
   await appendText(`${JSON.stringify(header).slice(0, -1)},\n"tables":{`);
   await writeTables(transaction, recordCount, appendText, scaleProgress(reportProgress, 0.7, 1));
   await appendText('\n}}\n');
-  return { backupFiles, missingFileOwners: await listMissingFileOwners(transaction, missingPaths) };
+  const missingFileOwners = await listMissingFileOwners(transaction, new Set(missingFiles));
+  return { backupFiles, unreadablePaths, missingFileOwners };
 }
 
 /** Writes the manifest's JSON to `path` from one transaction, so that it is a consistent snapshot. */

@@ -15,7 +15,7 @@ export function MissingFilesBanner({ owners }: { owners: readonly MissingFileOwn
   return (
     <Banner
       tone="caution"
-      message={`Your backup is saved, but these files were already missing from this phone:\n${formatNameList(names)}`}
+      message={`Your backup is saved, but these files were already missing from this phone, or can’t be read:\n${formatNameList(names)}`}
     />
   );
 }

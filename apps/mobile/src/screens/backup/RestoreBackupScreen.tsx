@@ -69,7 +69,7 @@ function RestoreSummary({
         {summary.missingFileCount > 0 && (
           <Banner
             tone="caution"
-            message={`${formatCount(summary.missingFileCount, 'photo or PDF file was', 'photo or PDF files were')} already missing when this backup was made.`}
+            message={`${formatCount(summary.missingFileCount, 'photo or PDF file was', 'photo or PDF files were')} missing or unreadable when this backup was made.`}
           />
         )}
         <RecordCountTable
