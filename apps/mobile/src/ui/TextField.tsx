@@ -9,6 +9,8 @@ import { FieldFrame, useFieldBoxStyles, type FieldFrameProps } from './FieldFram
 export interface TextFieldProps extends FieldFrameProps, Omit<AppTextInputProps, 'style'> {
   /** A unit shown inside the box, such as "hp". */
   suffix?: string;
+  /** The form's last input, whose return key reads Done and dismisses the keyboard. */
+  isLast?: boolean;
 }
 
 const NEXT_KEY_PROPS = {
@@ -17,6 +19,8 @@ const NEXT_KEY_PROPS = {
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 } as const;
 
+const DONE_KEY_PROPS = { returnKeyType: 'done', submitBehavior: 'blurAndSubmit' } as const;
+
 export function TextField({
   label,
   hidesLabel,
@@ -24,12 +28,14 @@ export function TextField({
   hint,
   error,
   suffix,
+  isLast,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const returnKeyProps = isLast ? DONE_KEY_PROPS : NEXT_KEY_PROPS;
   return (
     <FieldFrame
       label={label}
@@ -48,7 +54,7 @@ export function TextField({
         <AppTextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          {...(inputProps.multiline ? {} : NEXT_KEY_PROPS)}
+          {...(inputProps.multiline ? {} : returnKeyProps)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

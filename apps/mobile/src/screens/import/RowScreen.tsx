@@ -86,6 +86,7 @@ function RowEditor({ review, row }: { review: ImportReview; row: ReviewRow }) {
             <FormTextField
               control={form.control}
               name={field.key}
+              isLast={field === fields.at(-1)}
               {...getInputProps(field, review.mapping)}
             />
             {field.type === 'photos' && hasMissingPhoto(editedRow) && (

@@ -100,6 +100,7 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
           label="Turnouts"
           hint="Count each turnout on one track only."
           selectTextOnFocus
+          isLast
         />
       </ScrollContent>
       <SaveFooter

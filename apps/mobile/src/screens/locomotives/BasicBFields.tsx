@@ -41,13 +41,7 @@ export function BasicBFields({ locomotiveId }: { locomotiveId?: string }) {
       />
       <FieldRow>
         <FormTextField control={control} name="storageBox" label="Box" />
-        <FormTextField
-          control={control}
-          name="storageShelf"
-          label="Shelf"
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
-        />
+        <FormTextField control={control} name="storageShelf" label="Shelf" isLast />
       </FieldRow>
     </>
   );

@@ -1,4 +1,4 @@
-import type { LocomotiveInput } from '@yardbook/core/locomotives/schema';
+import { FUNCTION_KEY_COUNT, type LocomotiveInput } from '@yardbook/core/locomotives/schema';
 import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
@@ -48,6 +48,7 @@ export const FunctionKeyRow = memo(function FunctionKeyRow({
           label={`F${keyNumber} label`}
           hidesLabel
           placeholder="Label"
+          isLast={keyNumber === FUNCTION_KEY_COUNT}
           value={label.value}
           onChangeText={label.onChange}
           error={fieldState.error?.message}

@@ -57,7 +57,7 @@ function ReferenceEditor({ id, initialValues }: { id?: string; initialValues: Re
       }
     >
       <ScrollContent>
-        <FormTextField control={control} name="title" label="Title" isRequired />
+        <FormTextField control={control} name="title" label="Title" isRequired isLast={isPdf} />
         {!isPdf && (
           <FormTextField
             control={control}
@@ -68,6 +68,7 @@ function ReferenceEditor({ id, initialValues }: { id?: string; initialValues: Re
             hint="Opens in your phone’s browser."
             keyboardType="url"
             autoCapitalize="none"
+            isLast
           />
         )}
         <FormChoiceField

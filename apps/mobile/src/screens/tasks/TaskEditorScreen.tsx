@@ -56,8 +56,7 @@ function TaskEditor({ id, initialValues }: { id?: string; initialValues: TaskInp
             label="Title"
             isRequired
             autoCorrect
-            returnKeyType="done"
-            submitBehavior="blurAndSubmit"
+            isLast
           />
           <FormChoiceField
             control={control}
