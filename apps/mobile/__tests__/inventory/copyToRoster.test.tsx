@@ -5,6 +5,7 @@ import { getItemInput } from '@yardbook/core/inventory/queries';
 import { createBlankItem } from '@yardbook/core/inventory/schema';
 import { listLocomotives } from '@yardbook/core/locomotives/queries';
 import { fillField, openTab, pressButton, pressText } from '../support/actions';
+import { pauseNextWrite } from '../support/pauseNextWrite';
 import { createPhotoDraft, createTestApp } from '../support/testApp';
 
 async function startLocomotiveCopy() {
@@ -42,6 +43,20 @@ test('deletes the duplicated files when the copy is discarded', async () => {
 
   await pressButton('Back');
   await pressButton('Discard changes');
+
+  await waitFor(async () => expect(await listMediaPaths(context)).toEqual(itemPaths));
+});
+
+test('deletes the duplicated files when the item is closed during the copy', async () => {
+  const { context } = await startLocomotiveCopy();
+  const itemPaths = await listMediaPaths(context);
+  const pausedCopy = pauseNextWrite(context.files, 'copyFile');
+  await pressButton('Locomotive');
+  const { resumeWrite } = await pausedCopy;
+
+  await pressButton('Back');
+  await screen.findByRole('heading', { name: 'Inventory' });
+  await resumeWrite();
 
   await waitFor(async () => expect(await listMediaPaths(context)).toEqual(itemPaths));
 });

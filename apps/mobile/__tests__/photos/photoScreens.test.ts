@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listMediaPaths } from '@yardbook/core/files/cleanup';
 import { listPhotos } from '@yardbook/core/photos/ownedPhotos';
 import { pressButton, pressControl, pressMenuAction } from '../support/actions';
+import { pauseNextWrite } from '../support/pauseNextWrite';
 import { openLocomotivePhotos, openPhotoEditor, saveFromViewer } from './support';
 
 describe('the viewer', () => {
@@ -91,6 +92,21 @@ describe('the editor', () => {
     await pressButton('Discard changes');
 
     await waitFor(async () => expect(await listMediaPaths(context)).toEqual(expectedPaths));
+  });
+
+  test('stays open until Save has written its files', async () => {
+    const { context } = await openPhotoEditor();
+    await pressButton('Rotate left');
+    const pausedWrite = pauseNextWrite(context.files, 'writeBytes');
+    await pressButton('Save');
+    const { resumeWrite } = await pausedWrite;
+
+    await pressButton('Back');
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.getByRole('heading', { name: 'Edit photo' })).toBeOnTheScreen();
+    await resumeWrite();
+    await screen.findByRole('heading', { name: 'Photo 1 of 1' });
   });
 
   test('a full disk keeps the edit on screen for another try', async () => {

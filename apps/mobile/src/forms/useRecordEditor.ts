@@ -62,6 +62,8 @@ export function useRecordEditor<Values extends FieldValues, Result>({
       leaveScreen();
       return;
     }
+    // A write in progress cannot be discarded, and its result must reach `onSaved`.
+    if (isSubmitting.current) return;
     showDialog({
       title: 'Discard your changes?',
       message: 'They haven’t been saved.',

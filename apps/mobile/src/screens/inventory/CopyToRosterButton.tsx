@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { CoreContext } from '@yardbook/core/context';
 import { createRosterDraft } from '@yardbook/core/inventory/drafts';
 import type { ItemInput } from '@yardbook/core/inventory/schema';
+import { deleteUnsavedPhotoFiles } from '@yardbook/core/photos/draftPhotos';
+import { listPhotoPaths } from '@yardbook/core/photos/photoPaths';
 import { useFormContext } from 'react-hook-form';
 import { useCoreMutation } from '../../data/mutations';
 import { ActionSheet } from '../../ui/ActionSheet';
@@ -12,10 +15,13 @@ export function CopyToRosterButton() {
   const navigation = useNavigation();
   const { getValues } = useFormContext<ItemInput>();
   const { openSheet, sheetProps } = useSheet();
-  const { mutate, isPending } = useCoreMutation('Not copied', createRosterDraft);
+  const { mutate: openEditor, isPending } = useCoreMutation('Not copied', copyToEditor);
 
-  function openEditor(routeName: 'LocomotiveEditor' | 'CarEditor') {
-    mutate(getValues(), { onSuccess: (draft) => navigation.navigate(routeName, { draft }) });
+  async function copyToEditor(context: CoreContext, routeName: 'LocomotiveEditor' | 'CarEditor') {
+    const draft = await createRosterDraft(context, getValues());
+    // The user may have left this screen while the files were being copied.
+    if (navigation.isFocused()) navigation.navigate(routeName, { draft });
+    else await deleteUnsavedPhotoFiles(context, listPhotoPaths(draft.photos));
   }
 
   return (
