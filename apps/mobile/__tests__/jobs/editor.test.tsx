@@ -59,6 +59,47 @@ test('a location created from the empty picker is selected, and the input is kep
   expect(screen.getByLabelText('Job name')).toHaveDisplayValue('Night Mail');
 });
 
+describe('a locomotive created from the picker', () => {
+  async function enterNewLocomotive() {
+    const app = await createJobApp();
+    await app.openJob();
+    await fillField('Job name', 'Night Mail');
+    await pressButton('Assign locomotives');
+    await pressButton('New locomotive');
+    await fillField('Road number', '1701');
+    await fillField('Model', 'GP9');
+    await pressControl('tab', 'Basic B');
+    await pressControl('radio', 'DC');
+    return app;
+  }
+
+  test('is assigned, and the job keeps its input', async () => {
+    const { context, jobId } = await enterNewLocomotive();
+
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Remove 1701' });
+    await pressButton('Save');
+
+    await screen.findByText('Night Mail saved');
+    const { locomotives } = await getJobDetail(context.database, jobId);
+    expect(locomotives.map(({ roadNumber }) => roadNumber).sort()).toEqual(['1701', '2085']);
+  });
+
+  test('is not assigned when it is in the shop', async () => {
+    const { context, jobId } = await enterNewLocomotive();
+    await pressControl('radio', 'In shop');
+
+    await pressButton('Save');
+    await screen.findByText('Saved, but not assigned: 1701 is in the shop');
+    await screen.findByRole('heading', { name: 'Job' });
+    await pressButton('Save');
+
+    await screen.findByText('Night Mail saved');
+    const { locomotives } = await getJobDetail(context.database, jobId);
+    expect(locomotives).toMatchObject([{ roadNumber: '2085' }]);
+  });
+});
+
 test('changing a location clears its track', async () => {
   const { context, jobId, openJob } = await createJobApp();
   const locationId = await insertLocation(context, { name: 'Summit' });

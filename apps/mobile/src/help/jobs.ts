@@ -34,7 +34,7 @@ export const JOBS_HELP: HelpPages<JobsRoutes & { Jobs: undefined }> = {
       },
       {
         heading: 'Locomotives',
-        text: 'Only an Available locomotive can be assigned. One that later goes in the shop, into storage or is retired stays on the job, with a warning.',
+        text: 'Only an Available locomotive can be assigned. “New locomotive” adds one to your roster and to this job. One that later goes in the shop, into storage or is retired stays on the job, with a warning.',
       },
       {
         heading: 'Steps',

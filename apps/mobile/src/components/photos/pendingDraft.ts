@@ -9,7 +9,9 @@ const PENDING_DRAFT_KEY = 'pendingDraft';
 
 const pendingDraftSchema = z.object({
   routeName: z.enum(['LocomotiveEditor', 'CarEditor', 'ItemEditor']),
-  params: z.looseObject({
+  // Omits the other parameters, which refer to screens that the next launch does not reopen.
+  params: z.object({
+    id: z.string().optional(),
     // The other values are unfinished input, which the editor validates on Save.
     draft: z.looseObject({ photos: z.array(photoDraftSchema) }),
   }),

@@ -10,7 +10,7 @@ import { FieldRow } from '../../ui/FieldRow';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { SelectField } from '../../ui/SelectField';
 import { useSheet } from '../../ui/useSheet';
-import type { JobEndpoint } from './endpoints';
+import type { JobEndpoint } from './createdRecords';
 
 const NO_TRACK_OPTION = { value: '', label: 'Any track' };
 const ENDPOINT_LABELS: Record<JobEndpoint, string> = { start: 'Start', end: 'End' };

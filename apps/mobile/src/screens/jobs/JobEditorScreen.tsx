@@ -32,7 +32,7 @@ async function getJobEditorData(database: Database, { id }: Params) {
   };
 }
 
-function JobEditor({ createdEndpoint, ...options }: Params & JobEditorData) {
+function JobEditor({ createdEndpoint, createdLocomotiveId, ...options }: Params & JobEditorData) {
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const editor = useJobEditor({ ...options, onInvalidField: revealInvalidField });
   const { form, jobState } = editor;
@@ -97,7 +97,7 @@ function JobEditor({ createdEndpoint, ...options }: Params & JobEditorData) {
             autoCapitalize="words"
           />
           <RouteFields createdEndpoint={createdEndpoint} />
-          <LocomotivesField storedIds={savedValues.locomotiveIds} />
+          <LocomotivesField storedIds={savedValues.locomotiveIds} createdId={createdLocomotiveId} />
           <StepsField scrollRef={scrollRef} />
           <FormTextField control={form.control} name="description" label="Description" multiline />
         </ScrollContent>

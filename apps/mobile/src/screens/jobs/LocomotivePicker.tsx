@@ -67,7 +67,7 @@ function LocomotiveOptions(selectionProps: SelectionProps) {
     <EmptyView
       picture="train"
       title="No locomotives yet"
-      message="Add one to your roster, then assign it here."
+      message="One that you add here joins your roster and this job."
     />
   );
   return (
@@ -127,7 +127,9 @@ export function LocomotivePicker({
         <Button
           label="New locomotive"
           variant="secondary"
-          onPress={() => closeAndRun(() => navigation.navigate('LocomotiveEditor', {}))}
+          onPress={() =>
+            closeAndRun(() => navigation.navigate('LocomotiveEditor', { isForJob: true }))
+          }
           style={styles.createButton}
         />
         <Button

@@ -2,6 +2,7 @@ import { listLocomotivesByIds } from '@yardbook/core/jobs/assignments';
 import type { JobInput } from '@yardbook/core/jobs/schema';
 import { joinParts } from '@yardbook/core/text/joinParts';
 import { formatControl, formatLocomotiveName } from '@yardbook/core/text/labels';
+import { useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 import { useDatabaseQuery } from '../../data/queries';
 import { describeError } from '../../errors/describeError';
@@ -14,7 +15,13 @@ import { useSheet } from '../../ui/useSheet';
 import { describeUnavailableLocomotives } from './availability';
 import { LocomotivePicker } from './LocomotivePicker';
 
-export function LocomotivesField({ storedIds }: { storedIds: readonly string[] }) {
+interface LocomotivesFieldProps {
+  storedIds: readonly string[];
+  /** A locomotive that was just created from the picker, and is added to the selection. */
+  createdId?: string;
+}
+
+export function LocomotivesField({ storedIds, createdId }: LocomotivesFieldProps) {
   const { openSheet, sheetProps } = useSheet();
   const { field } = useController<JobInput, 'locomotiveIds'>({ name: 'locomotiveIds' });
   const selectedIds = field.value;
@@ -32,6 +39,13 @@ export function LocomotivesField({ storedIds }: { storedIds: readonly string[] }
         : [...selectedIds, id],
     );
   }
+
+  const selectCreatedLocomotive = useEffectEvent((id: string) =>
+    field.onChange([...new Set([...selectedIds, id])]),
+  );
+  useEffect(() => {
+    if (createdId) selectCreatedLocomotive(createdId);
+  }, [createdId]);
 
   return (
     <Column gap="sm">

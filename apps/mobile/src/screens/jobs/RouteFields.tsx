@@ -2,7 +2,7 @@ import type { JobInput } from '@yardbook/core/jobs/schema';
 import { useCallback, useEffect } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { EndpointFields } from './EndpointFields';
-import type { EndpointSelection } from './endpoints';
+import type { EndpointSelection } from './createdRecords';
 
 const ENDPOINTS = ['start', 'end'] as const;
 

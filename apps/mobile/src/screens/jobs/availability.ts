@@ -10,7 +10,9 @@ const AVAILABILITY_PHRASES: Record<Availability, string> = {
 };
 
 /** Returns, for example, "MILW 156 is in the shop". */
-export function describeAvailability(locomotive: AssignedLocomotive): string {
+export function describeAvailability(
+  locomotive: Pick<AssignedLocomotive, 'roadName' | 'roadNumber' | 'availability'>,
+): string {
   return `${formatLocomotiveName(locomotive)} ${AVAILABILITY_PHRASES[locomotive.availability]}`;
 }
 

@@ -1,13 +1,12 @@
 import type { JobInput } from '@yardbook/core/jobs/schema';
 import type { EditorParams, ScreenMap } from '../../navigation/screenMap';
-import type { EndpointSelection } from './endpoints';
+import type { CreatedRecords } from './createdRecords';
 import { JobEditorScreen } from './JobEditorScreen';
 import { JobOrderScreen } from './JobOrderScreen';
 import { JobSessionScreen } from './JobSessionScreen';
 
 export type JobsRoutes = {
-  /** `createdEndpoint` is set by the location or track editor that one of its pickers opened. */
-  JobEditor: EditorParams<JobInput> & { createdEndpoint?: EndpointSelection };
+  JobEditor: EditorParams<JobInput> & CreatedRecords;
   JobSession: { id: string };
   JobOrder: undefined;
 };

@@ -10,7 +10,7 @@ import { useRecordEditor } from '../../forms/useRecordEditor';
 import type { RouteProps } from '../../navigation/screenMap';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useShowToast } from '../../ui/Toast';
-import { createReturnToJobAction } from '../jobs/endpoints';
+import { createReturnToJobAction } from '../jobs/createdRecords';
 import type { LayoutRoutes } from './routes';
 
 type Params = LayoutRoutes['LocationEditor'];
@@ -37,7 +37,9 @@ function LocationEditor({
       return;
     }
     const action = jobEndpoint
-      ? createReturnToJobAction({ endpoint: jobEndpoint, locationId, trackId: null })
+      ? createReturnToJobAction({
+          createdEndpoint: { endpoint: jobEndpoint, locationId, trackId: null },
+        })
       : StackActions.replace('LocationDetail', { id: locationId });
     leaveEditor(() => navigation.dispatch(action));
   }

@@ -17,7 +17,7 @@ import type { RouteProps } from '../../navigation/screenMap';
 import { createOptions } from '../../ui/options';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useShowToast } from '../../ui/Toast';
-import { createReturnToJobAction } from '../jobs/endpoints';
+import { createReturnToJobAction } from '../jobs/createdRecords';
 import { FormLengthField } from './FormLengthField';
 import type { LayoutRoutes } from './routes';
 
@@ -60,8 +60,8 @@ function TrackEditor({ params, data }: { params: Params; data: TrackEditorData }
       leaveEditor();
       return;
     }
-    const action = createReturnToJobAction({ endpoint: jobEndpoint, locationId, trackId });
-    leaveEditor(() => navigation.dispatch(action));
+    const createdEndpoint = { endpoint: jobEndpoint, locationId, trackId };
+    leaveEditor(() => navigation.dispatch(createReturnToJobAction({ createdEndpoint })));
   }
 
   function startNextEntry({ name, type }: TrackInput) {

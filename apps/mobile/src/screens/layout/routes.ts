@@ -1,6 +1,6 @@
 import type { FixtureKind } from '@yardbook/core/layout/schema';
 import type { ScreenMap } from '../../navigation/screenMap';
-import type { JobEndpoint } from '../jobs/endpoints';
+import type { JobEndpoint } from '../jobs/createdRecords';
 import { FixtureEditorScreen } from './FixtureEditorScreen';
 import { LayoutEditorScreen } from './LayoutEditorScreen';
 import { LocationDetailScreen } from './LocationDetailScreen';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { saveLocomotive } from '@yardbook/core/locomotives/commands';
 import { createNextEntry } from '@yardbook/core/locomotives/drafts';
 import { getLocomotiveInput } from '@yardbook/core/locomotives/queries';
@@ -14,17 +15,22 @@ import { useEditorPhotos } from '../../components/photos/useEditorPhotos';
 import { Screen } from '../../components/Screen';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { RecordFooter } from '../../forms/RecordFooter';
+import { SaveFooter } from '../../forms/SaveFooter';
 import { useRecordEditor } from '../../forms/useRecordEditor';
-import type { EditorParams, RouteProps } from '../../navigation/screenMap';
+import type { RouteProps } from '../../navigation/screenMap';
 import { useServices } from '../../services/ServicesContext';
 import { createOptions } from '../../ui/options';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useShowToast } from '../../ui/Toast';
+import { describeAvailability } from '../jobs/availability';
+import { createReturnToJobAction } from '../jobs/createdRecords';
 import { BasicAFields } from './BasicAFields';
 import { BasicBFields } from './BasicBFields';
 import { FunctionFields } from './FunctionFields';
 import { LocomotiveMenu } from './LocomotiveMenu';
 import { LocomotiveSummary } from './LocomotiveSummary';
+import type { LocomotiveRoutes } from './routes';
 
 const TABS = ['Basic A', 'Basic B', 'Functions', 'Photos'] as const;
 type Tab = (typeof TABS)[number];
@@ -44,9 +50,12 @@ const TAB_FIELDS: Record<Tab, string[]> = {
   Photos: ['photos'],
 };
 
-type LocomotiveEditorProps = EditorParams<LocomotiveInput> & { initialValues: LocomotiveInput };
+type Params = LocomotiveRoutes['LocomotiveEditor'];
+type LocomotiveEditorProps = Params & { initialValues: LocomotiveInput };
 
-function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
+function LocomotiveEditor({ id, draft, isForJob, initialValues }: LocomotiveEditorProps) {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
   const { getNow } = useServices();
   const [tab, setTab] = useState<Tab>('Basic A');
   const [schema] = useState(() => createLocomotiveInputSchema(getNow().getFullYear()));
@@ -61,6 +70,16 @@ function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
   });
   const { form, hasChanges, leaveEditor, resetCount } = editor;
   useEditorPhotos(form);
+
+  function returnToJob(values: LocomotiveInput, createdLocomotiveId: string) {
+    if (values.availability !== 'Available') {
+      showToast(`Saved, but not assigned: ${describeAvailability(values)}`);
+      leaveEditor();
+      return;
+    }
+    showToast(`${formatLocomotiveName(values)} saved`);
+    leaveEditor(() => navigation.dispatch(createReturnToJobAction({ createdLocomotiveId })));
+  }
 
   return (
     <FormProvider {...form}>
@@ -90,19 +109,23 @@ function LocomotiveEditor({ id, draft, initialValues }: LocomotiveEditorProps) {
           {tab === 'Functions' && <FunctionFields locomotiveId={id} />}
           {tab === 'Photos' && <PhotoField />}
         </ScrollContent>
-        <RecordFooter
-          editor={editor}
-          isNew={!id}
-          formatName={formatLocomotiveName}
-          createNextEntry={createNextEntry}
-          onNextEntry={() => setTab('Basic A')}
-        />
+        {isForJob ? (
+          <SaveFooter isSaving={editor.isSaving} onSave={() => editor.submitForm(returnToJob)} />
+        ) : (
+          <RecordFooter
+            editor={editor}
+            isNew={!id}
+            formatName={formatLocomotiveName}
+            createNextEntry={createNextEntry}
+            onNextEntry={() => setTab('Basic A')}
+          />
+        )}
       </Screen>
     </FormProvider>
   );
 }
 
-export function LocomotiveEditorScreen({ route }: RouteProps<EditorParams<LocomotiveInput>>) {
+export function LocomotiveEditorScreen({ route }: RouteProps<Params>) {
   const { id } = route.params;
   return (
     <EditorLoader
