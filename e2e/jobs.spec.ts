@@ -95,3 +95,18 @@ test('a completed step survives a reload', async ({ page }) => {
 
   await expect(step).toBeChecked();
 });
+
+test('a step dragged to the edge scrolls the form', async ({ page }) => {
+  const heading = page.getByRole('heading', { name: 'Steps' });
+  await page.setViewportSize({ width: 390, height: 500 });
+  await openJob(page, 'Coal Drag');
+  await page.getByRole('textbox', { name: 'Description' }).scrollIntoViewIfNeeded();
+
+  await page.getByLabel('Reorder step 5').hover();
+  await expect(heading).not.toBeInViewport();
+  await page.mouse.down();
+  await page.waitForTimeout(HOLD_MILLISECONDS);
+  await page.mouse.move(40, 80, { steps: MOVE_STEP_COUNT });
+
+  await expect(heading).toBeInViewport();
+});

@@ -130,12 +130,21 @@ test.each([
   const { context, jobId, openJob } = await createJobApp();
   await openJob();
 
-  await runAccessibilityAction('img', /Reorder step 1/, actionName);
+  await runAccessibilityAction('button', /Reorder step 1/, actionName);
   await pressButton('Save');
 
   await screen.findByText('Mill Creek Turn saved');
   const { steps } = await getJobDetail(context.database, jobId);
   expect(steps.map((step) => step.text)).toEqual(expectedTexts);
+});
+
+test('shows the steps in the first render of the form', async () => {
+  const { openJob } = await createJobApp();
+  await openJob();
+
+  await screen.findByLabelText('Job name');
+
+  expect(screen.getByLabelText('Step 2')).toHaveDisplayValue('Depart');
 });
 
 test('the Next key adds a step below the current one', async () => {

@@ -10,9 +10,23 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual<object>('react-native-keyboard-controller/jest'),
-);
+// The library's own KeyboardAwareScrollView mock ignores ScrollViewComponent.
+jest.mock('react-native-keyboard-controller', () => {
+  const { createElement } = jest.requireActual<typeof React>('react');
+  const { ScrollView } = jest.requireActual<typeof ReactNative>('react-native');
+  function KeyboardAwareScrollView({
+    ScrollViewComponent = ScrollView,
+    ...props
+  }: {
+    ScrollViewComponent?: React.ElementType;
+  }) {
+    return createElement(ScrollViewComponent, props);
+  }
+  return {
+    ...jest.requireActual<object>('react-native-keyboard-controller/jest'),
+    KeyboardAwareScrollView,
+  };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,

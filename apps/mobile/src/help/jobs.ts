@@ -38,7 +38,7 @@ export const JOBS_HELP: HelpPages<JobsRoutes & { Jobs: undefined }> = {
       },
       {
         heading: 'Steps',
-        text: 'The keyboard’s Next key starts the next step, and blank steps are left out when you save. Drag a step by its number to move it. The ⋮ button beside a step also moves it, adds a step below it or deletes it.',
+        text: 'The keyboard’s Next key starts the next step, and blank steps are left out when you save. To move a step, hold its number until it lifts, then drag it. The ⋮ button beside a step also moves it, adds a step below it or deletes it.',
       },
       {
         heading: 'Start, complete and reset',

@@ -29,7 +29,10 @@ interface PhotoGridProps {
   onReorder: (photos: PhotoDraft[]) => void;
 }
 
-/** Thumbnails that reorder by dragging, or through accessibility actions. */
+/**
+ * Thumbnails that reorder by dragging, or through accessibility actions. Uses Sortable because
+ * ReorderableList, which is faster and serves the lists, has only one column.
+ */
 export function PhotoGrid({ photos, onOpen, onReorder }: PhotoGridProps) {
   const styles = useStyles();
   const { playHaptic } = useServices();

@@ -2,10 +2,14 @@ import { getRecord } from '@yardbook/core/database/readRecords';
 import type { Database } from '@yardbook/core/database/tables';
 import { getJobInput } from '@yardbook/core/jobs/queries';
 import { createBlankJob } from '@yardbook/core/jobs/schema';
+import { useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useAnimatedRef } from 'react-native-reanimated';
+import type {
+  KeyboardAwareScrollViewProps,
+  KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { Screen } from '../../components/Screen';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { FormTextField } from '../../forms/FormTextField';
@@ -25,6 +29,9 @@ import { useJobEditor } from './useJobEditor';
 type Params = JobsRoutes['JobEditor'];
 type JobEditorData = Awaited<ReturnType<typeof getJobEditorData>>;
 
+// The types differ only in `onScroll`, which ScrollContent does not pass.
+const DragScrollView = ScrollViewContainer as KeyboardAwareScrollViewProps['ScrollViewComponent'];
+
 async function getJobEditorData(database: Database, { id }: Params) {
   return {
     initialValues: id ? await getJobInput(database, id) : createBlankJob(),
@@ -33,7 +40,7 @@ async function getJobEditorData(database: Database, { id }: Params) {
 }
 
 function JobEditor({ createdEndpoint, createdLocomotiveId, ...options }: Params & JobEditorData) {
-  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const editor = useJobEditor({ ...options, onInvalidField: revealInvalidField });
   const { form, jobState } = editor;
   const { id, values: savedValues } = editor.saved;
@@ -72,7 +79,7 @@ function JobEditor({ createdEndpoint, createdLocomotiveId, ...options }: Params 
           )
         }
       >
-        <ScrollContent ref={scrollRef}>
+        <ScrollContent ref={scrollRef} ScrollViewComponent={DragScrollView}>
           <JobStatusCard {...jobState}>
             {isActive && (
               <Button
@@ -98,7 +105,7 @@ function JobEditor({ createdEndpoint, createdLocomotiveId, ...options }: Params 
           />
           <RouteFields createdEndpoint={createdEndpoint} />
           <LocomotivesField storedIds={savedValues.locomotiveIds} createdId={createdLocomotiveId} />
-          <StepsField scrollRef={scrollRef} />
+          <StepsField />
           <FormTextField control={form.control} name="description" label="Description" multiline />
         </ScrollContent>
         <ScreenFooter>

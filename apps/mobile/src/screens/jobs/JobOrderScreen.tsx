@@ -1,14 +1,8 @@
 import { saveJobOrder } from '@yardbook/core/jobs/commands';
 import { listJobOrder, type JobOrderRow } from '@yardbook/core/jobs/queries';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, {
-  reorderItems,
-  useReorderableDrag,
-  type ReorderableListDragEndEvent,
-} from 'react-native-reorderable-list';
-import { scheduleOnRN } from 'react-native-worklets';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { Screen } from '../../components/Screen';
 import { useCoreMutation } from '../../data/mutations';
 import { EditorLoader } from '../../forms/EditorLoader';
@@ -22,13 +16,9 @@ import { Touchable } from '../../ui/Touchable';
 import { useSheet } from '../../ui/useSheet';
 import { JobStatusBadge } from './JobStatusBadge';
 import { createAccessibilityActionProps, listMoveActions } from './moveActions';
+import { useDragProps, useLongPressDrag } from './dragHooks';
 
 const TITLE = 'Reorder jobs';
-const LONG_PRESS_DELAY_MS = 250;
-/** Just after the long press, so that scrolling and the back gesture keep working. */
-const PAN_ACTIVATION_DELAY_MS = LONG_PRESS_DELAY_MS + 20;
-const DROP_ANIMATION_MS = 150;
-const DROP_COMMIT_DELAY_MS = DROP_ANIMATION_MS + 50;
 
 interface DraggableJobProps {
   job: JobOrderRow;
@@ -38,18 +28,13 @@ interface DraggableJobProps {
 
 function DraggableJob({ job, moveActions, onPress }: DraggableJobProps) {
   const styles = useStyles();
-  const { playHaptic } = useServices();
-  const startDrag = useReorderableDrag();
+  const longPressProps = useLongPressDrag();
   return (
     <View style={styles.cell}>
       <Touchable
         {...createAccessibilityActionProps(moveActions)}
         onPress={onPress}
-        delayLongPress={LONG_PRESS_DELAY_MS}
-        onLongPress={() => {
-          playHaptic('selection');
-          startDrag();
-        }}
+        {...longPressProps}
         style={styles.row}
       >
         <Icon name="drag" color="textSecondary" />
@@ -62,7 +47,6 @@ function DraggableJob({ job, moveActions, onPress }: DraggableJobProps) {
   );
 }
 
-/** Uses ReorderableList because it is virtualized. Sortable, used for steps, mounts every row. */
 function JobOrderEditor({ initialJobs }: { initialJobs: JobOrderRow[] }) {
   const styles = useStyles();
   const contentPadding = useContentPadding();
@@ -73,10 +57,10 @@ function JobOrderEditor({ initialJobs }: { initialJobs: JobOrderRow[] }) {
   const [dropCount, setDropCount] = useState(0);
   const [menu, setMenu] = useState({ title: '', actions: [] as SheetAction[] });
   const saveMutation = useCoreMutation('Order not saved', saveJobOrder);
-  const panGesture = useMemo(
-    () => Gesture.Pan().activateAfterLongPress(PAN_ACTIVATION_DELAY_MS),
-    [],
-  );
+  const dragProps = useDragProps((fromIndex, toIndex) => {
+    setDropCount((count) => count + 1);
+    moveJob(fromIndex, toIndex);
+  });
 
   function moveJob(fromIndex: number, toIndex: number) {
     const reorderedJobs = reorderItems(jobs, fromIndex, toIndex);
@@ -86,19 +70,6 @@ function JobOrderEditor({ initialJobs }: { initialJobs: JobOrderRow[] }) {
       reorderedJobs.map((job) => job.id),
       { onError: () => setJobs(jobs) },
     );
-  }
-
-  function commitDrop({ from, to }: ReorderableListDragEndEvent) {
-    setTimeout(() => {
-      setDropCount((count) => count + 1);
-      moveJob(from, to);
-    }, DROP_COMMIT_DELAY_MS);
-  }
-
-  // Used instead of onReorder, which version 0.18 skips for a row dropped at its exact final offset.
-  function handleDragEnd(event: ReorderableListDragEndEvent) {
-    'worklet';
-    if (event.from !== event.to) scheduleOnRN(commitDrop, event);
   }
 
   function renderJob({ item: job, index }: { item: JobOrderRow; index: number }) {
@@ -118,13 +89,10 @@ function JobOrderEditor({ initialJobs }: { initialJobs: JobOrderRow[] }) {
         </AppText>
       </ContentColumn>
       <ReorderableList
+        {...dragProps}
         data={jobs}
         keyExtractor={(job) => `${job.id}:${dropCount}`}
         renderItem={renderJob}
-        onDragEnd={handleDragEnd}
-        onReorder={() => undefined}
-        animationDuration={DROP_ANIMATION_MS}
-        panGesture={panGesture}
         initialNumToRender={12}
         windowSize={3}
         contentContainerStyle={[styles.content, contentPadding]}
