@@ -135,7 +135,7 @@ test('reorders through an accessibility action', async () => {
   const { context, owner, photos } = await openLocomotivePhotos(2);
 
   fireEvent(screen.getByRole('button', { name: 'Photo 2 of 2' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'moveEarlier' },
+    nativeEvent: { actionName: 'Move earlier' },
   });
   await pressButton('Save');
   await screen.findByText('BN 2085 saved');

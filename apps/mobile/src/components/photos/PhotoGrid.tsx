@@ -8,6 +8,7 @@ import { createStylesHook, radii, spacing } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { useContentPadding } from '../../ui/ContentColumn';
 import { Touchable } from '../../ui/Touchable';
+import { createAccessibilityActionProps } from '../accessibilityActions';
 import { Thumbnail } from '../Thumbnail';
 
 const MIN_COLUMN_COUNT = 3;
@@ -40,18 +41,19 @@ export function PhotoGrid({ photos, onOpen, onReorder }: PhotoGridProps) {
 
   function renderTile({ item: photo, index }: { item: PhotoDraft; index: number }) {
     const moveActions = [
-      { name: 'moveEarlier', label: 'Move earlier', targetIndex: index - 1 },
-      { name: 'moveLater', label: 'Move later', targetIndex: index + 1 },
-    ].filter(({ targetIndex }) => targetIndex >= 0 && targetIndex < photos.length);
+      { label: 'Move earlier', targetIndex: index - 1 },
+      { label: 'Move later', targetIndex: index + 1 },
+    ]
+      .filter(({ targetIndex }) => targetIndex >= 0 && targetIndex < photos.length)
+      .map(({ label, targetIndex }) => ({
+        label,
+        onPress: () => onReorder(movePhoto(photos, photo.id, targetIndex)),
+      }));
     return (
       <Touchable
         aria-label={`Photo ${index + 1} of ${photos.length}${index === 0 ? ', cover' : ''}`}
         onPress={() => onOpen(photo.id)}
-        accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const action = moveActions.find(({ name }) => name === nativeEvent.actionName);
-          if (action) onReorder(movePhoto(photos, photo.id, action.targetIndex));
-        }}
+        {...createAccessibilityActionProps(moveActions)}
       >
         <Thumbnail
           path={photo.thumbnailUri}

@@ -3,6 +3,7 @@ import { listJobOrder, type JobOrderRow } from '@yardbook/core/jobs/queries';
 import { useState } from 'react';
 import { View } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import { createAccessibilityActionProps } from '../../components/accessibilityActions';
 import { Screen } from '../../components/Screen';
 import { useCoreMutation } from '../../data/mutations';
 import { EditorLoader } from '../../forms/EditorLoader';
@@ -15,7 +16,7 @@ import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 import { useSheet } from '../../ui/useSheet';
 import { JobStatusBadge } from './JobStatusBadge';
-import { createAccessibilityActionProps, listMoveActions } from './moveActions';
+import { listMoveActions } from './moveActions';
 import { useDragProps, useLongPressDrag } from './dragHooks';
 
 const TITLE = 'Reorder jobs';

@@ -1,6 +1,7 @@
 import type { JobInput } from '@yardbook/core/jobs/schema';
 import { useController } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
+import { createAccessibilityActionProps } from '../../components/accessibilityActions';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import type { SheetAction } from '../../ui/ActionSheet';
 import { AppText } from '../../ui/AppText';
@@ -9,7 +10,6 @@ import { FieldFrame, useFieldBoxStyles } from '../../ui/FieldFrame';
 import { Icon } from '../../ui/Icon';
 import { RoundButton } from '../../ui/RoundButton';
 import { Touchable } from '../../ui/Touchable';
-import { createAccessibilityActionProps } from './moveActions';
 import { useLongPressDrag } from './dragHooks';
 
 export const STEP_HANDLE_WIDTH = 52;

@@ -1,4 +1,3 @@
-import type { AccessibilityProps } from 'react-native';
 import type { SheetAction } from '../../ui/ActionSheet';
 
 /** The alternatives to dragging the row at `index`. Omits moves that would change nothing. */
@@ -16,15 +15,4 @@ export function listMoveActions(
   return moves
     .filter(({ toIndex }) => toIndex !== index && toIndex >= 0 && toIndex < rowCount)
     .map(({ label, icon, toIndex }) => ({ label, icon, onPress: () => moveRow(index, toIndex) }));
-}
-
-/** Exposes `actions` in the actions menu of VoiceOver and TalkBack. */
-export function createAccessibilityActionProps(
-  actions: readonly SheetAction[],
-): AccessibilityProps {
-  return {
-    accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
-    onAccessibilityAction: ({ nativeEvent }) =>
-      actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
-  };
 }
