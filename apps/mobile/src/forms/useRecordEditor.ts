@@ -3,6 +3,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { CoreContext } from '@yardbook/core/context';
 import { useEffect, useRef, useState } from 'react';
 import {
+  get,
   useForm,
   type DefaultValues,
   type FieldErrors,
@@ -31,6 +32,12 @@ function findFirstInvalidField(errors: FieldErrors, fieldOrder: readonly string[
   return fieldOrder.find((fieldName) => fieldName in errors) ?? Object.keys(errors)[0];
 }
 
+/** Descends into an array or object field: `steps` can give `steps.2.text`. */
+function findFirstErrorPath(errors: FieldErrors, path: string): string {
+  const error: object = get(errors, path);
+  return 'message' in error ? path : findFirstErrorPath(errors, `${path}.${Object.keys(error)[0]}`);
+}
+
 /** Form state with validation, single submission, and a question before changes are discarded. */
 export function useRecordEditor<Values extends FieldValues, Result>({
   schema,
@@ -50,7 +57,7 @@ export function useRecordEditor<Values extends FieldValues, Result>({
     shouldFocusError: false,
   });
   const [hasUnsavedDraft, setHasUnsavedDraft] = useState(draft !== undefined);
-  const [focusRequest, setFocusRequest] = useState<{ fieldName: Path<Values> }>();
+  const [focusRequest, setFocusRequest] = useState<{ path: Path<Values> }>();
   const [resetCount, setResetCount] = useState(0);
   const isSubmitting = useRef(false);
   const isLeaving = useRef(false);
@@ -73,7 +80,7 @@ export function useRecordEditor<Values extends FieldValues, Result>({
   });
 
   useEffect(() => {
-    if (focusRequest) form.setFocus(focusRequest.fieldName);
+    if (focusRequest) form.setFocus(focusRequest.path);
   }, [form, focusRequest]);
 
   /** Navigates without the question, by default back. For use after a save or a delete. */
@@ -94,7 +101,7 @@ export function useRecordEditor<Values extends FieldValues, Result>({
     const fieldName = findFirstInvalidField(errors, fieldOrder);
     if (fieldName === undefined) return;
     onInvalidField?.(fieldName);
-    setFocusRequest({ fieldName: fieldName as Path<Values> });
+    setFocusRequest({ path: findFirstErrorPath(errors, fieldName) as Path<Values> });
   }
 
   /** Validates and saves, then calls `onSaved`. A failure keeps the form's input. */

@@ -55,12 +55,6 @@ function JobEditor({ createdEndpoint, createdLocomotiveId, ...options }: Params 
   function revealInvalidField(fieldName: string) {
     // The location fields take no keyboard focus, so focusing cannot scroll to them.
     if (fieldName.endsWith('LocationId')) scrollRef.current?.scrollTo({ y: 0 });
-    if (fieldName === 'steps') {
-      const index = form
-        .getValues('steps')
-        .findIndex((_step, stepIndex) => form.getFieldState(`steps.${stepIndex}`).invalid);
-      form.setFocus(`steps.${index}.text`);
-    }
   }
 
   return (
