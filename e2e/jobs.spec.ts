@@ -110,3 +110,11 @@ test('a step dragged to the edge scrolls the form', async ({ page }) => {
 
   await expect(heading).toBeInViewport();
 });
+
+test('a resumed session opens with its current step in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+
+  await openJob(page, 'Mill Creek Turn');
+
+  await expect(page.getByRole('checkbox', { name: 'Current step' })).toBeInViewport({ ratio: 1 });
+});

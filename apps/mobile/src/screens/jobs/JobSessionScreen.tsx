@@ -1,6 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { JobDetail } from '@yardbook/core/jobs/queries';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { Dimensions, type View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/screenMap';
@@ -20,6 +22,22 @@ import { SessionSummary } from './SessionSummary';
 import { useJobSession } from './useJobSession';
 import { useSessionActions } from './useSessionActions';
 
+/** The fraction of the window's height, from its top, that the current step opens within. */
+const CURRENT_STEP_WINDOW_FRACTION = 0.75;
+
+/** Scrolls once, on mount, so that a resumed session opens with its current step in view. */
+function useInitialScroll() {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const currentStepRef = useRef<View>(null);
+  useEffect(() => {
+    currentStepRef.current?.measureInWindow((_x, top, _width, height) => {
+      const maxBottom = Dimensions.get('window').height * CURRENT_STEP_WINDOW_FRACTION;
+      scrollRef.current?.scrollTo({ y: Math.max(top + height - maxBottom, 0), animated: false });
+    });
+  }, []);
+  return { scrollRef, currentStepRef };
+}
+
 interface SessionProps {
   job: JobDetail;
   onStepChange: (stepId: string, isCompleted: boolean) => void;
@@ -28,6 +46,7 @@ interface SessionProps {
 function Session({ job, onStepChange }: SessionProps) {
   const navigation = useNavigation();
   const { requestComplete, requestStop } = useSessionActions();
+  const { scrollRef, currentStepRef } = useInitialScroll();
   const currentStep = job.steps.find((step) => step.completedAt === null);
   const menuActions: SheetAction[] = [
     {
@@ -45,13 +64,14 @@ function Session({ job, onStepChange }: SessionProps) {
 
   return (
     <>
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <SessionSummary job={job} />
         {job.description !== null && <AppText color="textSecondary">{job.description}</AppText>}
         <ListGroup>
           {job.steps.map((step) => (
             <SessionStep
               key={step.id}
+              ref={step === currentStep ? currentStepRef : undefined}
               id={step.id}
               text={step.text}
               state={getStepState(step)}

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { memo, type Ref } from 'react';
+import type { View } from 'react-native';
 import { createStylesHook, fonts, spacing } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
@@ -13,6 +14,7 @@ const MARKERS = {
 export type StepState = keyof typeof MARKERS;
 
 interface SessionStepProps {
+  ref?: Ref<View>;
   id: string;
   text: string;
   state: StepState;
@@ -20,6 +22,7 @@ interface SessionStepProps {
 }
 
 export const SessionStep = memo(function SessionStep({
+  ref,
   id,
   text,
   state,
@@ -30,6 +33,7 @@ export const SessionStep = memo(function SessionStep({
   const isCurrent = state === 'current';
   return (
     <Touchable
+      ref={ref}
       role="checkbox"
       aria-checked={isCompleted}
       aria-label={isCurrent ? `Current step: ${text}` : text}
