@@ -31,6 +31,16 @@ test('starting warns by name of an unavailable locomotive that is on another job
   ).toBeOnTheScreen();
 });
 
+test('a single warning before starting is a sentence', async () => {
+  const { context, locomotiveId, openJob } = await createJobApp();
+  await insertJob(context, { name: 'Coal Drag', status: 'Active', locomotiveIds: [locomotiveId] });
+  await openJob();
+
+  await pressButton('Start session');
+
+  expect(await screen.findByText('BN 2085 is out on Coal Drag.')).toBeOnTheScreen();
+});
+
 test('shows the elapsed time, the address and the labeled keys', async () => {
   const { openJob } = await createJobApp(ACTIVE_JOB, {
     control: 'DCC',

@@ -5,12 +5,11 @@ import type { JobInput } from '@yardbook/core/jobs/schema';
 import { useFormContext } from 'react-hook-form';
 import { useCoreContext } from '../../data/coreContext';
 import { useShowError } from '../../data/mutations';
-import { formatNameList } from '../../errors/nameList';
 import { useConfirmedDelete } from '../../forms/useConfirmedDelete';
 import type { SheetAction } from '../../ui/ActionSheet';
 import { useShowDialog } from '../../ui/ConfirmDialog';
 import { OverflowMenu } from '../../ui/OverflowMenu';
-import { describeAvailability } from './availability';
+import { describeAvailability, formatWarnings } from './availability';
 
 interface JobMenuProps {
   id: string;
@@ -48,7 +47,7 @@ export function JobMenu({ id, name, hasChanges, onStop, onDeleted }: JobMenuProp
         }
         showDialog({
           title: 'Only available locomotives are copied',
-          message: formatNameList(omittedLocomotives.map(describeAvailability)),
+          message: formatWarnings(omittedLocomotives.map(describeAvailability)),
           confirm: { label: 'Continue', onPress: () => openDraft(draft) },
         });
       },

@@ -1,4 +1,5 @@
 import type { JobInput } from '@yardbook/core/jobs/schema';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { createAccessibilityActionProps } from '../../components/accessibilityActions';
@@ -28,11 +29,19 @@ export function StepRow({ index, actions, onAddNextStep, onOpenMenu }: StepRowPr
     name: `steps.${index}.text`,
   });
   const longPressProps = useLongPressDrag();
+  const [isFocused, setIsFocused] = useState(false);
   const label = `Step ${index + 1}`;
   return (
     <View style={styles.cell}>
       <FieldFrame label={label} hidesLabel error={fieldState.error?.message}>
-        <View style={[boxStyles.box, styles.box, fieldState.invalid && boxStyles.invalid]}>
+        <View
+          style={[
+            boxStyles.box,
+            styles.box,
+            isFocused && boxStyles.focused,
+            fieldState.invalid && boxStyles.invalid,
+          ]}
+        >
           <Touchable
             {...longPressProps}
             onPress={onOpenMenu}
@@ -51,6 +60,8 @@ export function StepRow({ index, actions, onAddNextStep, onOpenMenu }: StepRowPr
             placeholder="What the crew does"
             value={field.value}
             onChangeText={field.onChange}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             multiline
             scrollEnabled={false}
             submitBehavior="submit"

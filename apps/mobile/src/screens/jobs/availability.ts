@@ -1,6 +1,7 @@
 import type { AssignedLocomotive } from '@yardbook/core/jobs/assignments';
 import type { Availability } from '@yardbook/core/locomotives/schema';
 import { formatLocomotiveName } from '@yardbook/core/text/labels';
+import { formatNameList } from '../../errors/nameList';
 
 const AVAILABILITY_PHRASES: Record<Availability, string> = {
   Available: 'is available',
@@ -22,4 +23,9 @@ export function describeUnavailableLocomotives(locomotives: readonly AssignedLoc
     .filter((locomotive) => locomotive.availability !== 'Available')
     .map(describeAvailability)
     .join(', ');
+}
+
+/** One warning as a sentence, or several as a list. */
+export function formatWarnings(warnings: readonly string[]): string {
+  return warnings.length === 1 ? `${warnings[0]}.` : formatNameList(warnings);
 }

@@ -7,11 +7,10 @@ import { useRef } from 'react';
 import { useCoreContext } from '../../data/coreContext';
 import { useCoreMutation, useShowError } from '../../data/mutations';
 import { useFormatter } from '../../data/preferences';
-import { formatNameList } from '../../errors/nameList';
 import { useServices } from '../../services/ServicesContext';
 import { useShowDialog } from '../../ui/ConfirmDialog';
 import { useShowToast } from '../../ui/Toast';
-import { describeAvailability } from './availability';
+import { describeAvailability, formatWarnings } from './availability';
 
 /** Returns a function that runs `command`, ignoring calls made while it is still running. */
 function useStatusCommand(
@@ -62,7 +61,7 @@ export function useSessionActions() {
         }
         showDialog({
           title: 'Start this job anyway?',
-          message: formatNameList(warnings),
+          message: formatWarnings(warnings),
           confirm: { label: 'Start anyway', onPress: () => runStart(jobId, onStarted) },
         });
       },

@@ -14,6 +14,7 @@ import { ActionSheet } from '../../ui/ActionSheet';
 import { Button } from '../../ui/Button';
 import { useShowDialog } from '../../ui/ConfirmDialog';
 import { OptionSheet } from '../../ui/OptionSheet';
+import { useShowToast } from '../../ui/Toast';
 import { useSheet } from '../../ui/useSheet';
 
 interface CopyFunctionMapButtonProps {
@@ -29,6 +30,7 @@ export function CopyFunctionMapButton({
   const { database } = useCoreContext();
   const { formatCount } = useFormatter();
   const showDialog = useShowDialog();
+  const showToast = useShowToast();
   const showError = useShowError();
   const sourceSheet = useSheet();
   const locomotiveSheet = useSheet();
@@ -41,6 +43,7 @@ export function CopyFunctionMapButton({
     setValue('f0Label', f0Label, options);
     setValue('f0Latching', f0Latching, options);
     setValue('functionKeys', functionKeys, options);
+    showToast('Copied. Check the labels against your decoder.');
   }
 
   function confirmMap(sourceName: string, functionMap: FunctionMap) {
@@ -80,7 +83,6 @@ export function CopyFunctionMapButton({
           { label: 'Another locomotive', icon: 'train', onPress: locomotiveSheet.openSheet },
           ...FUNCTION_MAP_PRESETS.map(({ name, functionMap }) => ({
             label: name,
-            detail: 'A starting point you can edit',
             icon: 'chip' as const,
             onPress: () => confirmMap(name, functionMap),
           })),
