@@ -37,6 +37,38 @@ test('a dragged job keeps its new position after a reload', async ({ page }) => 
   await expect(rows).toHaveText(expectedOrder);
 });
 
+test('the steps are mounted with the rest of the form', async ({ page }) => {
+  const hasStepsOnMount = page.evaluate(
+    () =>
+      new Promise<boolean>((resolve) => {
+        new MutationObserver(() => {
+          if (document.querySelector('[aria-label="Job name"]'))
+            resolve(document.querySelector('[aria-label="Step 3"]') !== null);
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+  );
+
+  await openJob(page, 'Yard Switcher');
+
+  expect(await hasStepsOnMount).toBe(true);
+});
+
+test('a step can be dragged after another was inserted', async ({ page }) => {
+  await openJob(page, 'Yard Switcher');
+  await clickButton(page, 'Options for step 1');
+  await clickButton(page, 'Add a step below');
+  await fillField(page, 'Step 2', 'Test the brakes');
+  await page.getByRole('textbox', { name: 'Description' }).scrollIntoViewIfNeeded();
+
+  await dragWithLongPress(
+    page,
+    page.getByLabel('Reorder step 2'),
+    page.getByLabel('Reorder step 4'),
+  );
+
+  await expect(page.getByRole('textbox', { name: 'Step 4' })).toHaveValue('Test the brakes');
+});
+
 test('a dragged step is saved in its new position', async ({ page }) => {
   const firstStep = page.getByRole('textbox', { name: 'Step 1' });
   await openJob(page, 'Yard Switcher');

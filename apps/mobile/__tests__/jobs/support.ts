@@ -1,10 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { openTab, pressText } from '../support/actions';
 import { createTestApp, insertJob, insertLocomotive } from '../support/testApp';
-
-// Jest's ScrollView has no native node, so Reanimated warns that it cannot observe its offset.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** An app with the Ready job "Mill Creek Turn", which has BN 2085 and two steps. */
 export async function createJobApp(
