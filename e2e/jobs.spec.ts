@@ -57,6 +57,7 @@ test('a step can be dragged after another was inserted', async ({ page }) => {
   await openJob(page, 'Yard Switcher');
   await clickButton(page, 'Options for step 1');
   await clickButton(page, 'Add a step below');
+  await page.getByRole('textbox', { name: 'Step 4' }).waitFor();
   await fillField(page, 'Step 2', 'Test the brakes');
   await page.getByRole('textbox', { name: 'Description' }).scrollIntoViewIfNeeded();
 
