@@ -43,6 +43,8 @@ test.each([
   ['C:\\Users\\Pictures\\FRONT.jpg', [41]],
   ['front', [41]],
   ['left, close.jpg', [42]],
+  ['file:///Users/me/My%20Trains/left%2C%20close.jpg', [42]],
+  ['https://example.com/new/roof.jpg?raw=1', [44]],
   ['new/roof.jpg; front.jpg', [44, 41]],
   ['front.jpg,old/roof.jpg', [41, 43]],
   ['front.jpg old/roof.jpg', [41, 43]],
@@ -56,6 +58,7 @@ test.each([
 
 test.each([
   ['tower.jpg', 'Photo “tower.jpg” is not in the ZIP.'],
+  ['100%.jpg', 'Photo “100%.jpg” is not in the ZIP.'],
   ['broken.jpg', 'Photo “broken.jpg” is damaged or too large.'],
   ['roof.jpg', 'Photo “roof.jpg” could be Trains/old/roof.jpg or Trains/new/roof.jpg.'],
 ])('flags %s on its row', async (photoCell, expectedError) => {
@@ -120,4 +123,19 @@ test('flags the row of a photo that fails only during the commit', async () => {
   expect(summarizeRows(flagUnreadablePhotos(review))).toMatchObject([
     { errors: ['Photo “front.jpg” is damaged or too large.'] },
   ]);
+});
+
+test('prefers the literal name of a photo to its percent-decoded name', async () => {
+  const context = await createTestContext();
+
+  await importFile(
+    context,
+    await createZipBytes({
+      'a.csv': 'Name,Photo\nDepot,a%20b.jpg',
+      'a%20b.jpg': await createJpegBytes(41),
+      'a b.jpg': await createJpegBytes(42),
+    }),
+  );
+
+  expect(await listPhotoWidths(context)).toEqual([41]);
 });

@@ -2,10 +2,11 @@ import type { z } from 'zod';
 import { joinParts } from '../text/joinParts';
 import type { ColumnMapping } from './mapping';
 import { splitNumberText, type ImportField } from './targets/field';
+import { removeEstimateMark } from './values/estimates';
 import { isPlaceholder, parseBoolean, parseChoice, type Choices } from './values/keywords';
 import { isAmbiguous, listNumberReadings, selectReading } from './values/numbers';
 import type { ColumnUnit } from './values/units';
-import { parseYear } from './values/years';
+import { isYearRange, parseYear } from './values/years';
 
 /** The texts of one row, by field key. */
 export type FieldTexts = Record<string, string>;
@@ -29,7 +30,7 @@ export function quoteText(text: string): string {
 export class CellReader {
   readonly errors: RowError[] = [];
   readonly warnings: string[] = [];
-  private readonly noteLines: string[] = [];
+  private readonly noteLines = new Set<string>();
 
   constructor(
     private readonly texts: FieldTexts,
@@ -52,7 +53,7 @@ export class CellReader {
 
   /** Keeps a text that its field cannot hold. */
   copyToNotes(fieldKey: string): void {
-    this.noteLines.push(`${this.getLabel(fieldKey)}: ${this.readText(fieldKey)}`);
+    this.noteLines.add(`${this.getLabel(fieldKey)}: ${this.readText(fieldKey)}`);
   }
 
   readNumber(fieldKey: string): number | null {
@@ -67,20 +68,31 @@ export class CellReader {
     const { numberText, unit } = splitNumberText(text, field);
     const readings = listNumberReadings(numberText, field?.type === 'integer');
     const value = selectReading(readings, this.getColumn(fieldKey)?.decimalSeparator ?? null);
-    if (value !== null) return { value, unit };
-    return this.rejectText(
-      fieldKey,
-      isAmbiguous(readings)
-        ? `could mean ${String(readings.withPoint)} or ${String(readings.withComma)}`
-        : 'is not a number',
-    );
+    if (value === null) {
+      return this.rejectText(
+        fieldKey,
+        isAmbiguous(readings)
+          ? `could mean ${String(readings.withPoint)} or ${String(readings.withComma)}`
+          : 'is not a number',
+      );
+    }
+    this.recordEstimate(fieldKey);
+    return { value, unit };
   }
 
   readYear(fieldKey: string): number | null {
     const text = this.readValueText(fieldKey);
     if (text === '') return null;
-    const parsedYear = parseYear(text);
-    if (!parsedYear) return this.rejectText(fieldKey, 'is not a year');
+    const parsedYear = parseYear(removeEstimateMark(text));
+    if (!parsedYear) {
+      return this.rejectText(
+        fieldKey,
+        isYearRange(text)
+          ? 'covers several years. Enter one year, or move it to the notes'
+          : 'is not a year',
+      );
+    }
+    this.recordEstimate(fieldKey);
     if (parsedYear.isCenturyAssumed) this.addWarning(fieldKey, `was read as ${parsedYear.year}`);
     if (parsedYear.hasMonth) this.copyToNotes(fieldKey);
     return parsedYear.year;
@@ -120,6 +132,13 @@ export class CellReader {
 
   addWarning(fieldKey: string, predicate: string): void {
     this.warnings.push(this.describeText(fieldKey, predicate));
+  }
+
+  private recordEstimate(fieldKey: string): void {
+    const text = this.readText(fieldKey);
+    if (removeEstimateMark(text) === text) return;
+    this.addWarning(fieldKey, 'is an estimate, so it is also kept in the notes');
+    this.copyToNotes(fieldKey);
   }
 
   private readValueText(fieldKey: string): string {

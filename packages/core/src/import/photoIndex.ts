@@ -4,12 +4,22 @@ import { createNameKey } from '../text/normalization';
 import { splitList } from './values/lists';
 
 const IMAGE_EXTENSION = /\.(jpe?g|png|heic|heif|webp|gif|bmp|tiff?|avif)$/i;
-const EXTENSION_IN_LIST = /\.(jpe?g|png|heic|heif|webp|gif|bmp|tiff?|avif)(?=[\s;,|]|$)/gi;
+const EXTENSION_IN_LIST =
+  /\.(jpe?g|png|heic|heif|webp|gif|bmp|tiff?|avif)(?:\?[^\s;,|]*)?(?=[\s;,|]|$)/gi;
 
 function splitPath(path: string): string[] {
   return createNameKey(path)
     .split(/[/\\:]/)
     .filter(Boolean);
+}
+
+/** Returns the path that a URL names. Text with invalid percent-encoding is returned unchanged. */
+function decodeUrl(url: string): string {
+  try {
+    return decodeURIComponent(url.replace(/\?.*/, ''));
+  } catch {
+    return url;
+  }
 }
 
 function countSharedSegments(firstPath: string[], secondPath: string[]): number {
@@ -30,8 +40,7 @@ export function createPhotoIndex(entries: readonly ArchiveEntry[]) {
     getBaseName(name).replace(IMAGE_EXTENSION, ''),
   );
 
-  /** Returns more than one entry when `photoName` is ambiguous. */
-  function findEntries(photoName: string): ArchiveEntry[] {
+  function findEntriesByPath(photoName: string): ArchiveEntry[] {
     const baseName = getBaseName(photoName);
     const candidates = entriesByName.get(baseName) ?? entriesByStem.get(baseName) ?? [];
     if (candidates.length < 2) return candidates;
@@ -42,6 +51,12 @@ export function createPhotoIndex(entries: readonly ArchiveEntry[]) {
       countSharedSegments(path, splitPath(name)),
     );
     return byDepth.get(Math.max(...byDepth.keys())) ?? [];
+  }
+
+  /** Returns more than one entry when `photoName`, a path or a URL, is ambiguous. */
+  function findEntries(photoName: string): ArchiveEntry[] {
+    const literalMatches = findEntriesByPath(photoName);
+    return literalMatches.length > 0 ? literalMatches : findEntriesByPath(decodeUrl(photoName));
   }
 
   /** A cell can hold one name that contains a comma, or several names separated by spaces. */

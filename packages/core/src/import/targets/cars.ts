@@ -30,7 +30,8 @@ const WEIGHT_UNIT_CHOICES: Choices<WeightUnit> = {
   oz: ['oz', 'ounce', 'ounces'],
 };
 
-const CAPACITY_UNIT = / *(t|tons?|tonnes?|lbs?|kg|gal|gallons|cu\.? ?ft|seats|passengers)\.?$/i;
+const CAPACITY_UNIT =
+  / *-?(t|tons?|tonnes?|lbs?|kg|gals?|gallons?|cf|cu\.? ?ft|seats|passengers)\.?$/i;
 
 export const CAR_FIELDS: ImportField[] = [
   {
@@ -72,7 +73,7 @@ export const CAR_FIELDS: ImportField[] = [
     label: 'Capacity',
     type: 'decimal',
     aliases: 'capy cap',
-    suffixPattern: CAPACITY_UNIT,
+    affixPattern: CAPACITY_UNIT,
   },
   { key: 'capacityUnit', label: 'Capacity unit', type: 'text' },
   {

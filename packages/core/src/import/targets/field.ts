@@ -1,5 +1,12 @@
+import { removeEstimateMark } from '../values/estimates';
 import type { Choices } from '../values/keywords';
-import { splitUnit, type SourceLengthUnit, type UnitSpellings } from '../values/units';
+import { splitPriceBasis } from '../values/priceBasis';
+import {
+  splitUnit,
+  type NumberText,
+  type SourceLengthUnit,
+  type UnitSpellings,
+} from '../values/units';
 
 export interface ImportField {
   key: string;
@@ -13,8 +20,8 @@ export interface ImportField {
   columnJoiner?: string;
   choices?: Choices;
   units?: UnitSpellings;
-  /** Matches a word that can follow the number and needs no conversion, as in "1750 hp". */
-  suffixPattern?: RegExp;
+  /** Matches text beside the number that needs no conversion, as in "1750 hp" or "#3". */
+  affixPattern?: RegExp;
   /** The unit in which a length is stored. */
   storedUnit?: SourceLengthUnit;
 }
@@ -23,10 +30,12 @@ export function isNumberField({ type }: ImportField): boolean {
   return type === 'integer' || type === 'decimal' || type === 'price';
 }
 
-/** Separates the number in a cell from its unit or suffix. */
-export function splitNumberText(text: string, field: ImportField | undefined) {
+/** Separates the number in a cell from its unit and the words around it. */
+export function splitNumberText(text: string, field: ImportField | undefined): NumberText {
+  const valueText = removeEstimateMark(text);
+  if (field?.type === 'price') return { numberText: splitPriceBasis(valueText).priceText };
   return splitUnit(
-    field?.suffixPattern ? text.replace(field.suffixPattern, '') : text,
+    field?.affixPattern ? valueText.replace(field.affixPattern, '') : valueText,
     field?.units,
   );
 }

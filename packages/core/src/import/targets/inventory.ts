@@ -2,7 +2,9 @@ import { categorySchema } from '../../categories/schema';
 import { itemInputSchema, type ItemInput, type ItemKind } from '../../inventory/schema';
 import { ITEM_KIND_LABELS } from '../../text/labels';
 import type { CellReader } from '../cellReader';
+import { removeEstimateMark } from '../values/estimates';
 import type { Choices } from '../values/keywords';
+import { splitPriceBasis } from '../values/priceBasis';
 import { NOTES_FIELD, PHOTOS_FIELD, STORAGE_LOCATION_FIELD, type ImportField } from './field';
 
 export interface ImportedItem {
@@ -45,7 +47,7 @@ export const INVENTORY_FIELDS: ImportField[] = [
     label: 'Quantity',
     type: 'integer',
     aliases: 'qty quan count onhand qtyonhand instock stock pcs pieces anzahl menge stuck quantite',
-    suffixPattern: / *(pcs?|pieces?|ea|x)\.?$/i,
+    affixPattern: /^x ?| *(pcs?|pieces?|ea|each|x)\.?$/i,
   },
   {
     key: 'unitValue',
@@ -83,7 +85,9 @@ function calculateUnitValue(lineTotal: number, quantity: number): number | null 
 
 function readUnitPrice(reader: CellReader, fieldKey: string, quantity: number): number | null {
   const price = reader.readNumber(fieldKey);
-  if (price === null || !reader.getColumn(fieldKey)?.isLineTotal) return price;
+  // What the cell says takes precedence over the column's setting.
+  const { isLineTotal } = splitPriceBasis(removeEstimateMark(reader.readText(fieldKey)));
+  if (price === null || !(isLineTotal ?? reader.getColumn(fieldKey)?.isLineTotal)) return price;
   const unitPrice = calculateUnitValue(price, quantity);
   if (unitPrice === null)
     reader.addWarning(fieldKey, 'is a total for a quantity of 0, so the price stays empty');

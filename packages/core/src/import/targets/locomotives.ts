@@ -25,8 +25,12 @@ export interface ImportedLocomotive {
 }
 
 export const CONTROL_CHOICES: Choices<Control> = {
-  DCC: ['DCC', 'digital', 'DCC sound', 'DCC fitted', 'DCC equipped', 'yes', 'y', 'true', 'x'],
-  DC: ['DC', 'analog', 'analogue', 'DCC ready', 'ready', 'no', 'n', 'false'],
+  DCC: [
+    'DCC',
+    ...['digital', 'DCC fitted', 'DCC equipped', 'yes', 'y', 'true', 'x'],
+    ...['DCC sound', 'DCC with sound', 'DCC w/ sound'],
+  ],
+  DC: ['DC', 'DC only', 'analog', 'analogue', 'DCC ready', 'ready', 'no', 'n', 'false'],
 };
 
 const AVAILABILITY_CHOICES: Choices<Availability> = {
@@ -75,7 +79,7 @@ export const LOCOMOTIVE_FIELDS: ImportField[] = [
     label: 'Horsepower',
     type: 'integer',
     aliases: 'hp',
-    suffixPattern: / *hp$/i,
+    affixPattern: / *h\.?p\.?$/i,
   },
   {
     key: 'control',
@@ -89,6 +93,7 @@ export const LOCOMOTIVE_FIELDS: ImportField[] = [
     label: 'DCC address',
     type: 'integer',
     aliases: 'address dccid dccaddr dccnumber decoderaddress addr adresse dcc',
+    affixPattern: /^#/,
   },
   { key: 'isLongAddress', label: 'Long address', type: 'boolean', aliases: 'islongaddress islong' },
   { key: 'decoder', label: 'Decoder', type: 'text', aliases: 'decodermodel decodertype' },
@@ -115,7 +120,7 @@ export const LOCOMOTIVE_FIELDS: ImportField[] = [
 ];
 
 /** Throttles show a long address below 128 with leading zeros. */
-const PADDED_ADDRESS = /^0\d{3}$/;
+const PADDED_ADDRESS = /^#?0\d{3}$/;
 
 function readControl(reader: CellReader) {
   const isMarkedDc = parseChoice(reader.readText('dccAddress'), CONTROL_CHOICES) === 'DC';

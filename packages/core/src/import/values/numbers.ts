@@ -7,20 +7,26 @@ interface NumberReadings {
 }
 
 const DIGITS_ONLY = /^\d{1,15}$/;
-const CURRENCY_CODES = 'usd|eur|gbp|cad|aud|nzd|chf|sek|nok|dkk|pln|czk|jpy|zar|kr|fr|zł|kč|euros?';
-const CURRENCY = `(?:(?:us|ca?|au?|nz|r)?[$€£¥₹]|(?:${CURRENCY_CODES})\\.?)`;
+const CURRENCY_CODES =
+  'usd|eur|gbp|cad|aud|nzd|chf|sek|nok|dkk|pln|czk|jpy|zar|kr|fr|zł|kč|euros?|dollars?';
+const CURRENCY = `(?:(?:(?:us|ca?|au?|nz|r) ?)?[$€£¥₹]|(?:${CURRENCY_CODES})\\.?)`;
 const LEADING_CURRENCY = new RegExp(`^(-?)${CURRENCY} *`);
 const TRAILING_CURRENCY = new RegExp(`${CURRENCY}$`);
 /** German price tags write "12,-" for a whole amount. */
 const DASH_FRACTION = /[.,][-–]{1,2}$/;
 /** Excel's accounting format writes zero as "$ -". */
 const ACCOUNTING_ZERO = /^([$€£] *-|- *€)$/;
-const MIXED_FRACTION = /^(\d{1,6}) ([1-9]\d?)\/(2|4|8|16|32)$/;
+const MIXED_FRACTION = /^(\d{1,6})[ -]([1-9]\d?)\/(2|4|8|16|32)$/;
+const FRACTION_GLYPH = / ?([¼½¾])$/;
+const FRACTION_TEXTS: Record<string, string> = { '¼': ' 1/4', '½': ' 1/2', '¾': ' 3/4' };
 const MAX_NUMBER_LENGTH = 60;
 
 // A grouped integer part has no leading zero, so "0.125" and "1234.567" have only one reading.
-const POINT_NUMBER = /^-?(?:\d+|[1-9]\d{0,2}(?:[, '’]\d{3})+|(?=\.\d))(?:\.\d*)?(?:e[+-]?\d+)?$/;
-const COMMA_NUMBER = /^-?(?:\d+|[1-9]\d{0,2}(?:[. '’]\d{3})+|(?=,\d))(?:,\d*)?(?:e[+-]?\d+)?$/;
+// So has "1.957E+03", because a number with an exponent is never grouped.
+const POINT_NUMBER =
+  /^-?(?:\d+|[1-9]\d{0,2}(?:[, '’]\d{3})+(?!.*e)|(?=\.\d))(?:\.\d*)?(?:e[+-]?\d+)?$/;
+const COMMA_NUMBER =
+  /^-?(?:\d+|[1-9]\d{0,2}(?:[. '’]\d{3})+(?!.*e)|(?=,\d))(?:,\d*)?(?:e[+-]?\d+)?$/;
 
 function removeDecoration(text: string): string {
   return text
@@ -45,7 +51,9 @@ function convertDigits(digits: string, isInteger: boolean, otherValue: number): 
 function parseUnseparatedNumber(text: string): number | null {
   if (DIGITS_ONLY.test(text)) return Number(text);
   if (ACCOUNTING_ZERO.test(text)) return 0;
-  const fraction = MIXED_FRACTION.exec(text);
+  const fraction = MIXED_FRACTION.exec(
+    text.replace(FRACTION_GLYPH, (_match, glyph: string) => FRACTION_TEXTS[glyph] ?? ''),
+  );
   return fraction && Number(fraction[1]) + Number(fraction[2]) / Number(fraction[3]);
 }
 

@@ -40,15 +40,16 @@ export function convertLength(
 /** The spellings of each unit that a field accepts, in a header or after a number. */
 export type UnitSpellings = Partial<Record<ColumnUnit, string[]>>;
 
-const FEET = ['ft', 'feet', 'foot', "'", '’'];
+const FEET = ['ft', 'feet', 'foot', "'", '’', '′'];
+const INCHES = ['in', 'inch', 'inches', '"', '”', '″', "''"];
 const METERS = ['m', 'meters', 'metres'];
 const SCALE_FEET = ['scale ft', 'scale feet'];
 const SCALE_METERS = ['scale m', 'scale meters', 'scale metres'];
-const SMALL_UNITS = { in: ['in', 'inch', 'inches', '"', '”'], mm: ['mm'], cm: ['cm'] };
+const SMALL_UNITS = { in: INCHES, mm: ['mm'], cm: ['cm'] };
 
 export const WEIGHT_SPELLINGS: UnitSpellings = {
-  oz: ['oz', 'ounce', 'ounces'],
-  g: ['g', 'gram', 'grams', 'gramm'],
+  oz: ['oz', 'ozs', 'ounce', 'ounces'],
+  g: ['g', 'gr', 'gm', 'gram', 'grams', 'gramm'],
 };
 
 /** No model car is measured in actual feet or meters. */
@@ -73,14 +74,19 @@ export function findUnit(text: string, spellings: UnitSpellings): ColumnUnit | u
   );
 }
 
-const NUMBER_WITH_SUFFIX = /^(.{0,40}\d) ?(\D{1,15})$/;
-const FEET_AND_INCHES = /^(\d{1,4})['’][ -]?(\d{1,2})["”]?$/;
+const NUMBER_WITH_SUFFIX = /^(.{0,40}[\d¼½¾])[ -]?(\D{1,15})$/;
+const FEET_AND_INCHES = new RegExp(
+  `^(\\d{1,4}) ?(?:${FEET.join('|')})[ -]?(\\d{1,2}(?:\\.\\d+)?) ?(?:${INCHES.join('|')})?$`,
+  'i',
+);
+
+export interface NumberText {
+  numberText: string;
+  unit?: ColumnUnit;
+}
 
 /** Splits "4.4 oz". Text without a known unit is returned whole. */
-export function splitUnit(
-  text: string,
-  spellings: UnitSpellings | undefined,
-): { numberText: string; unit?: ColumnUnit } {
+export function splitUnit(text: string, spellings: UnitSpellings | undefined): NumberText {
   if (!spellings) return { numberText: text };
   const [, feet, inches] = FEET_AND_INCHES.exec(text) ?? [];
   if (feet) return splitUnit(`${Number(feet) + Number(inches) / INCHES_PER_FOOT} ft`, spellings);
