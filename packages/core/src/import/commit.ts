@@ -15,6 +15,7 @@ import type { ImportSource } from './importSource';
 import type { ImportReview } from './review';
 import { isBlockingRow, isLocationRow, listPhotoEntries, type ReviewRow } from './reviewRow';
 import type { ImportBatch } from './schema';
+import { createIdSequence } from './sequentialIds';
 import { groupLocationRows } from './targets/locations';
 import { ROW_WRITERS, type StagedRow } from './writeRows';
 
@@ -63,9 +64,10 @@ export async function commitImport(
   if (blockingRows.length > 0)
     throw new InvalidImportRowsError(blockingRows.map(({ source }) => source.rowNumber));
   const { createId } = context;
+  const getRowId = createIdSequence(createId());
   const rows = review.rows
     .filter(({ isIncluded }) => isIncluded)
-    .map((reviewRow) => ({ id: createId(), record: reviewRow.record, photos: [], reviewRow }));
+    .map((reviewRow, index) => ({ id: getRowId(index), record: reviewRow.record, photos: [], reviewRow }));
   if (rows.length === 0) throw new EmptyImportError();
 
   const batch: ImportBatch = {

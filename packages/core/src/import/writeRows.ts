@@ -93,7 +93,7 @@ async function writeItems(context: WriteContext, rows: readonly StagedRow[]): Pr
 }
 
 function writeLocomotives(context: WriteContext, rows: readonly StagedRow[]): Promise<void> {
-  const { transaction, batch, createId } = context;
+  const { transaction, batch } = context;
   return writeInChunks(context, filterByTarget(rows, 'locomotives'), async (chunk) => {
     const locomotives = chunk.map(({ id, record }) => ({
       ...record.input,
@@ -103,7 +103,7 @@ function writeLocomotives(context: WriteContext, rows: readonly StagedRow[]): Pr
       updatedAt: batch.createdAt,
     }));
     await insertRecords(transaction, 'Locomotive', locomotives);
-    await insertFunctionKeys(transaction, locomotives, createId);
+    await insertFunctionKeys(transaction, locomotives);
     await insertPhotos(context, 'loco', chunk);
   });
 }
