@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { randomBytes } from 'node:crypto';
 import { open } from 'node:fs/promises';
-import { createArchiveWriter } from '../../src/archive/archiveWriter';
+import { writeArchive } from '../../src/archive/archiveWriter';
 import { DOS_EPOCH, encodeDirectory, encodeLocalHeader } from '../../src/archive/encodeRecords';
 import { openArchive } from '../../src/archive/openArchive';
 import type { ArchiveEntry } from '../../src/archive/zipFormat';
@@ -21,10 +21,10 @@ async function readEntryContents(files: FileStore): Promise<string[]> {
 /** Writes `bytes` as a deflated entry and again as a stored one. */
 async function writeWithBothMethods(files: FileStore, bytes: Uint8Array): Promise<void> {
   await files.writeBytes('source', bytes);
-  const writer = await createArchiveWriter(files, ARCHIVE_PATH);
-  await writer.addBytes('Güterwagen.csv', bytes);
-  await writer.addFile('images/貨車.jpg', 'source');
-  await writer.finish();
+  await writeArchive(files, ARCHIVE_PATH, async (archive) => {
+    await archive.addBytes('Güterwagen.csv', bytes);
+    await archive.addFile('images/貨車.jpg', 'source');
+  });
 }
 
 function buildEmptyEntry(name: string, localHeaderOffset: number): ArchiveEntry {
@@ -71,13 +71,12 @@ test('writes an archive that unzip accepts', async () => {
   expect(runUnzipTest(files, ARCHIVE_PATH)).toMatch(/^No errors detected/);
 });
 
-test('deletes the incomplete file on abort', async () => {
+test('deletes the incomplete file when an entry fails', async () => {
   const files = createTestFileStore();
-  const writer = await createArchiveWriter(files, ARCHIVE_PATH);
-  await writer.addBytes('cars.csv', Buffer.from('Boxcar'));
 
-  await writer.abort();
+  const write = writeArchive(files, ARCHIVE_PATH, (archive) => archive.addFile('a.jpg', 'absent'));
 
+  await expect(write).rejects.toThrow('ENOENT');
   expect(await files.getFileSize(ARCHIVE_PATH)).toBeNull();
 });
 

@@ -10,8 +10,8 @@ import { encodeDirectory, encodeLocalHeader } from './encodeRecords';
 import { TooManyEntriesError } from './errors';
 import { MAX_ARCHIVE_ENTRY_COUNT, METHOD_STORE, type ArchiveEntry } from './zipFormat';
 
-/** Await each call before the next. End with `finish`, or with `abort` after any error. */
-interface ArchiveWriter {
+/** Await each call before the next. */
+export interface ArchiveWriter {
   /** Adds a deflated entry. */
   addBytes(name: string, bytes: Uint8Array, reportProgress?: ProgressReporter): Promise<void>;
   /**
@@ -24,10 +24,6 @@ interface ArchiveWriter {
     reportProgress?: ProgressReporter,
     knownCrc32?: number,
   ): Promise<number>;
-  /** Writes the directory, as ZIP64 past 4 GiB or 65,534 entries, and closes the file. */
-  finish(): Promise<void>;
-  /** Closes and deletes the incomplete file. Never rejects. */
-  abort(): Promise<void>;
 }
 
 function streamFile(
@@ -51,11 +47,16 @@ async function calculateCrc32(reader: RangeReader, reportProgress: ProgressRepor
   return crc32;
 }
 
-export async function createArchiveWriter(
+/**
+ * Writes the entries that `addEntries` adds, as ZIP64 past 4 GiB or 65,534 entries. Leaves no file
+ * when it rejects.
+ */
+export async function writeArchive(
   files: FileStore,
   path: string,
+  addEntries: (archive: ArchiveWriter) => Promise<unknown>,
   modifiedAt = new Date(),
-): Promise<ArchiveWriter> {
+): Promise<void> {
   const writer = await files.openWriter(path);
   const entries: ArchiveEntry[] = [];
   let offset = 0;
@@ -73,7 +74,7 @@ export async function createArchiveWriter(
     await appendBytes(encodeLocalHeader(entry, modifiedAt));
   }
 
-  return {
+  const archive: ArchiveWriter = {
     async addBytes(name, bytes, reportProgress = ignoreProgress) {
       const { entry, data } = await deflateBytes(bytes, reportProgress);
       await startEntry({ ...entry, name });
@@ -102,13 +103,15 @@ export async function createArchiveWriter(
         await reader.close();
       }
     },
-    async finish() {
-      await appendBytes(encodeDirectory(entries, offset, modifiedAt));
-      await writer.close();
-    },
-    async abort() {
-      await Promise.allSettled([writer.close()]);
-      await deleteReleasedFiles({ files }, [path]);
-    },
   };
+
+  try {
+    await addEntries(archive);
+    await appendBytes(encodeDirectory(entries, offset, modifiedAt));
+    await writer.close();
+  } catch (error) {
+    await Promise.allSettled([writer.close()]);
+    await deleteReleasedFiles({ files }, [path]);
+    throw error;
+  }
 }

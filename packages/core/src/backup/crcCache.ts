@@ -1,4 +1,4 @@
-import { createArchiveWriter } from '../archive/archiveWriter';
+import { writeArchive } from '../archive/archiveWriter';
 import { openArchive } from '../archive/openArchive';
 import { createUtf8Decoder, encodeUtf8 } from '../archive/utf8';
 import type { FileStore } from '../files/fileStore';
@@ -25,13 +25,8 @@ export async function readCrcCache(files: FileStore): Promise<Crc32ByMd5> {
   }
 }
 
-export async function writeCrcCache(files: FileStore, crc32ByMd5: Crc32ByMd5): Promise<void> {
-  const writer = await createArchiveWriter(files, CRC_CACHE_PATH);
-  try {
-    await writer.addBytes('cache.json', encodeUtf8(JSON.stringify(crc32ByMd5)));
-    await writer.finish();
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
+export function writeCrcCache(files: FileStore, crc32ByMd5: Crc32ByMd5): Promise<void> {
+  return writeArchive(files, CRC_CACHE_PATH, (archive) =>
+    archive.addBytes('cache.json', encodeUtf8(JSON.stringify(crc32ByMd5))),
+  );
 }

@@ -1,4 +1,4 @@
-import { createArchiveWriter } from '../archive/archiveWriter';
+import { writeArchive, type ArchiveWriter } from '../archive/archiveWriter';
 import type { CoreContext } from '../context';
 import type { FileStore } from '../files/fileStore';
 import type { Preferences } from '../preferences/schema';
@@ -38,16 +38,15 @@ interface PendingBackup {
 }
 
 /** Resolves to the CRC-32 of each file in `backupFiles`. */
-async function writeArchive(
+async function writeBackupArchive(
   files: FileStore,
   { manifestPath, archivePath, createdAt, backupFiles }: PendingBackup,
   reportProgress: ProgressReporter,
 ): Promise<Crc32ByMd5> {
   const cachedCrc32ByMd5 = await readCrcCache(files).catch((): Crc32ByMd5 => ({}));
   const crc32ByMd5: Crc32ByMd5 = {};
-  const writer = await createArchiveWriter(files, archivePath, createdAt);
-  try {
-    await writer.addBytes(
+  const addEntries = async (archive: ArchiveWriter) => {
+    await archive.addBytes(
       MANIFEST_NAME,
       await files.readBytes(manifestPath),
       scaleProgress(reportProgress, 0, 0.1),
@@ -56,15 +55,12 @@ async function writeArchive(
       backupFiles,
       scaleProgress(reportProgress, 0.1, 1),
       async ({ path, md5 }, report) => {
-        crc32ByMd5[md5] = await writer.addFile(path, path, report, cachedCrc32ByMd5[md5]);
+        crc32ByMd5[md5] = await archive.addFile(path, path, report, cachedCrc32ByMd5[md5]);
       },
     );
-    await writer.finish();
-    return crc32ByMd5;
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
+  };
+  await writeArchive(files, archivePath, addEntries, createdAt);
+  return crc32ByMd5;
 }
 
 /** Reads every entry back from storage, the way a restore will. */
@@ -114,7 +110,7 @@ export function writeBackup(
       createdAt,
       backupFiles,
     };
-    const crc32ByMd5 = await writeArchive(
+    const crc32ByMd5 = await writeBackupArchive(
       files,
       pendingBackup,
       scaleProgress(reportProgress, 0.1, 0.85),

@@ -1,4 +1,4 @@
-import { createArchiveWriter } from '../archive/archiveWriter';
+import { writeArchive, type ArchiveWriter } from '../archive/archiveWriter';
 import { groupByKey } from '../arrays';
 import { toCalendarDate } from '../calendarDate';
 import type { CoreContext } from '../context';
@@ -82,24 +82,20 @@ async function assignPhotoNames(context: CoreContext, target: ImportTarget, rows
   return { entries, byteCount, missingPhotoCount: photos.length - presentPhotos.length };
 }
 
-async function writeArchive(
+function writeExportArchive(
   { files, getNow }: CoreContext,
   path: string,
   contents: { csvName: string; csvBytes: Uint8Array; photos: { name: string; path: string }[] },
   reportProgress: ProgressReporter,
 ): Promise<void> {
-  const writer = await createArchiveWriter(files, path, getNow());
-  try {
-    await writer.addBytes(contents.csvName, contents.csvBytes, () => reportProgress(0));
+  const addEntries = async (archive: ArchiveWriter) => {
+    await archive.addBytes(contents.csvName, contents.csvBytes, () => reportProgress(0));
     for (const [index, photo] of contents.photos.entries())
-      await writer.addFile(photo.name, photo.path, () =>
+      await archive.addFile(photo.name, photo.path, () =>
         reportProgress(index / contents.photos.length),
       );
-    await writer.finish();
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
+  };
+  return writeArchive(files, path, addEntries, getNow());
 }
 
 /** Writes every record of one kind to a file that the importer reads back. Leaves none on failure. */
@@ -127,7 +123,7 @@ export async function exportRecords(
   const path = `${TEMPORARY_DIRECTORY}/${context.createId()}/${stem}.${format}`;
   if (photos) {
     const contents = { csvName: `${stem}.csv`, csvBytes, photos: photos.entries };
-    await writeArchive(context, path, contents, scaleProgress(reportProgress, csvShare, 1));
+    await writeExportArchive(context, path, contents, scaleProgress(reportProgress, csvShare, 1));
     return { path, mimeType: 'application/zip', missingPhotoCount: photos.missingPhotoCount };
   }
   await context.files.writeBytes(path, csvBytes).catch(async (error: unknown) => {
