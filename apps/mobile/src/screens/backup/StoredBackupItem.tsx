@@ -5,12 +5,15 @@ import {
   type StoredBackup,
 } from '@yardbook/core/backup/storedBackups';
 import { joinParts } from '@yardbook/core/text/joinParts';
+import { StyleSheet, View } from 'react-native';
 import { useCoreMutation } from '../../data/mutations';
 import { useFormatter } from '../../data/preferences';
+import { spacing } from '../../theme';
 import { ActionSheet } from '../../ui/ActionSheet';
 import { useShowDialog } from '../../ui/ConfirmDialog';
-import { Icon } from '../../ui/Icon';
 import { ListItem } from '../../ui/ListItem';
+import { RoundButton } from '../../ui/RoundButton';
+import { Fill } from '../../ui/Stack';
 import { useShowToast } from '../../ui/Toast';
 import { useSheet } from '../../ui/useSheet';
 import type { Destinations } from './useDestinations';
@@ -56,13 +59,23 @@ export function StoredBackupItem({ backup, destinations, onRestore }: StoredBack
 
   return (
     <>
-      <ListItem
-        icon={kind === 'manual' ? 'archive-outline' : 'lifebuoy'}
-        title={title}
-        detail={joinParts([KIND_LABELS[kind], formatFileSize(byteCount)])}
-        trailing={<Icon name="dots-horizontal" color="textSecondary" />}
-        onPress={openSheet}
-      />
+      <View style={styles.row}>
+        <Fill>
+          <ListItem
+            icon={kind === 'manual' ? 'archive-outline' : 'lifebuoy'}
+            title={title}
+            detail={joinParts([KIND_LABELS[kind], formatFileSize(byteCount)])}
+            trailing={null}
+            onPress={openSheet}
+          />
+        </Fill>
+        <RoundButton
+          icon="dots-horizontal"
+          label={`More actions for ${title}`}
+          variant="plain"
+          onPress={openSheet}
+        />
+      </View>
       <ActionSheet
         {...sheetProps}
         title={title}
@@ -89,3 +102,7 @@ export function StoredBackupItem({ backup, destinations, onRestore }: StoredBack
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+});
