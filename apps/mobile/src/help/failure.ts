@@ -15,7 +15,11 @@ export const FAILURE_HELP_SECTIONS: HelpPage['sections'] = [
     text: 'Install the newest version over this one. An update keeps your records.',
   },
   {
-    heading: 'Keep the app installed',
-    text: 'Removing Yardbook or clearing its storage deletes your records, and the backups kept on this device too. Do that only if you have a backup somewhere else.',
+    heading: 'Save a copy',
+    text: 'If nothing helps, tap “Save a copy” and save your newest backup outside Yardbook. Save the records file too: an expert may be able to recover your latest changes from it.',
+  },
+  {
+    heading: 'Start again from a backup',
+    text: 'Removing Yardbook or clearing its storage deletes your records, photos and the backups kept on this device. Do that only once you can see a backup somewhere else. Then install Yardbook again, open Backup & Restore and tap “Restore from a file”.',
   },
 ];

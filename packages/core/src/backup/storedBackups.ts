@@ -7,6 +7,9 @@ import type { FileStore } from '../files/fileStore';
 
 const BACKUP_DIRECTORY = 'backups';
 
+/** .mrrbak has no registered type. */
+export const BACKUP_MIME_TYPE = 'application/octet-stream';
+
 /** Every kind but `manual` is a safety copy. */
 export type BackupKind = 'manual' | 'before-restore' | 'before-erase';
 

@@ -67,7 +67,12 @@ export async function commitImport(
   const getRowId = createIdSequence(createId());
   const rows = review.rows
     .filter(({ isIncluded }) => isIncluded)
-    .map((reviewRow, index) => ({ id: getRowId(index), record: reviewRow.record, photos: [], reviewRow }));
+    .map((reviewRow, index) => ({
+      id: getRowId(index),
+      record: reviewRow.record,
+      photos: [],
+      reviewRow,
+    }));
   if (rows.length === 0) throw new EmptyImportError();
 
   const batch: ImportBatch = {

@@ -1,13 +1,13 @@
 import { isBackupDue } from '@yardbook/core/backup/reminder';
 import { useFormatter } from '../../data/preferences';
 import { useServices } from '../../services/ServicesContext';
-import { ActionSheet } from '../../ui/ActionSheet';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { FeatureCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Fill, Row } from '../../ui/Stack';
 import { useSheet } from '../../ui/useSheet';
+import { DestinationSheet } from './DestinationSheet';
 import type { Destinations } from './useDestinations';
 import { useLastBackup, useLastBackupStatus } from './useLastBackup';
 
@@ -61,23 +61,10 @@ export function BackupCard({ destinations, onBackUp }: BackupCardProps) {
           />
         </Column>
       </FeatureCard>
-      <ActionSheet
+      <DestinationSheet
         {...sheetProps}
-        title="Choose location"
-        actions={[
-          {
-            label: 'Save to a folder',
-            detail: 'On this phone, a memory card or a drive',
-            icon: 'folder-outline',
-            onPress: () => onBackUp(destinations.saveToDirectory),
-          },
-          {
-            label: 'Share',
-            detail: 'Send it with another app',
-            icon: 'share-variant-outline',
-            onPress: () => onBackUp(destinations.shareBackup),
-          },
-        ]}
+        onSaveToDirectory={() => onBackUp(destinations.saveToDirectory)}
+        onShare={() => onBackUp(destinations.shareBackup)}
       />
     </>
   );

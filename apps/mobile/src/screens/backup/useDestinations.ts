@@ -1,11 +1,9 @@
+import { BACKUP_MIME_TYPE } from '@yardbook/core/backup/storedBackups';
 import { useCoreMutation } from '../../data/mutations';
 import { useServices } from '../../services/ServicesContext';
 import { useShowDialog } from '../../ui/ConfirmDialog';
 import { useShowToast } from '../../ui/Toast';
 import { useUpdateLastBackup } from './useLastBackup';
-
-/** .mrrbak has no registered type. */
-const BACKUP_MIME_TYPE = 'application/octet-stream';
 
 export type Destinations = ReturnType<typeof useDestinations>;
 
@@ -27,7 +25,7 @@ export function useDestinations() {
     showDialog({
       title: 'Sharing isn’t available',
       message:
-        'Your backup is saved on this device. To copy it, tap it and choose Save to a folder.',
+        'Your backup is saved on this device. To copy it, tap ⋯ beside it and choose Save to a folder.',
     });
   });
 
