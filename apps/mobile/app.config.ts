@@ -28,6 +28,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
     supportsTablet: true,
+    // AsyncStorage excludes itself by default, so a restored iPhone would keep its prices but not
+    // their currency.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     config: { usesNonExemptEncryption: false },
   },
   android: {

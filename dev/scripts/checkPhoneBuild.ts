@@ -132,7 +132,12 @@ function checkIosProject(projectDirectory: string): void {
   const infoPlist = fs.readFileSync(join(projectDirectory, 'ios/Yardbook/Info.plist'), 'utf8');
   assert(infoPlist.includes('NSCameraUsageDescription'), 'Info.plist lacks the camera text');
   assert(!infoPlist.includes('NSMicrophoneUsageDescription'), 'Info.plist asks for the microphone');
-  console.log('ios: asks for the camera and not for the microphone');
+  assert.match(
+    infoPlist,
+    /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
+    'Info.plist leaves the settings out of a device backup',
+  );
+  console.log('ios: asks for the camera and not for the microphone, and backs up the settings');
 }
 
 async function checkPhoneBuild(): Promise<void> {
