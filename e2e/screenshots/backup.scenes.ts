@@ -83,6 +83,15 @@ export const scenes: Scene[] = [
   { name: 'actions', data: 'sample', reachState: openBackupActions },
   { name: 'restore-summary', data: 'sample', reachState: openRestoreSummary },
   {
+    name: 'restore-question',
+    data: 'sample',
+    async reachState(page) {
+      await openRestoreSummary(page);
+      await clickButton(page, 'Restore this backup');
+      await page.getByText(/^Restore the backup from/).waitFor();
+    },
+  },
+  {
     name: 'with-safety-copy',
     data: 'sample',
     async reachState(page) {

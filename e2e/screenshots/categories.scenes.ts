@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { clickButton, fillField, openTab } from '../support/actions';
+import { injectFault } from '../support/faults';
 import { createScene } from './createScene';
 import type { Scene } from './scenes';
 
@@ -16,6 +17,12 @@ async function openActions(page: Page) {
 export const scenes: Scene[] = [
   createScene('empty', 'empty', 'Add category', openCategories),
   createScene('list', 'sample', 'Couplers', openCategories),
+  createScene('error', 'sample', 'Try again', async (page) => {
+    await openTab(page, 'More');
+    await page.getByText('5 open').waitFor();
+    await injectFault(page, 'sqlRead');
+    await openCategories(page);
+  }),
   createScene('actions', 'sample', 'Rename', openActions),
   createScene('rename', 'sample', 'Rename category', async (page) => {
     await openActions(page);

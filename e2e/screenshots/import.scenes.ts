@@ -70,6 +70,10 @@ export const scenes: Scene[] = [
     await page.getByRole('tab', { name: 'Errors 2' }).click();
     await clickButton(page, 'Leave both out');
   }),
+  createScene('review-menu', 'empty', 'Include all rows', async (page) => {
+    await openReview(page);
+    await clickButton(page, 'More actions');
+  }),
   createScene('fix-row', 'empty', 'Import without the missing photos', async (page) => {
     await openReview(page);
     await page.getByText('Coaling tower', { exact: true }).click();
@@ -91,6 +95,11 @@ export const scenes: Scene[] = [
     await clickButton(page, 'Delete 5 items');
   }),
   createScene('export', 'sample', 'Kind of file', (page) => openMoreItem(page, 'Export')),
+  createScene('export-progress', 'sample', 'Keep Yardbook open', async (page) => {
+    await openMoreItem(page, 'Export');
+    await injectFault(page, 'fileWrite', 'stall');
+    await clickButton(page, 'Share CSV');
+  }),
   createScene('export-empty', 'empty', 'Nothing to export yet', (page) =>
     openMoreItem(page, 'Export'),
   ),

@@ -17,10 +17,14 @@ async function openNewJob(page: Page) {
   await clickButton(page, 'New job');
 }
 
-async function openActiveJobEditor(page: Page) {
+async function openSessionMenu(page: Page) {
   await openJob(page, 'Mill Creek Turn');
   await page.getByText(/steps done/).waitFor();
   await clickButton(page, 'More actions');
+}
+
+async function openActiveJobEditor(page: Page) {
+  await openSessionMenu(page);
   await clickButton(page, 'Edit job');
 }
 
@@ -108,6 +112,10 @@ const sessionScenes = [
   createScene('session-long-name', 'sample', /steps done/, async (page) => {
     await enterLongTexts(page);
     await clickButton(page, 'Start session');
+  }),
+  createScene('session-stop', 'sample', 'Stop and clear', async (page) => {
+    await openSessionMenu(page);
+    await clickButton(page, 'Stop session');
   }),
   createScene('session-complete', 'sample', 'Complete anyway', async (page) => {
     await openJob(page, 'Mill Creek Turn');

@@ -61,12 +61,21 @@ export const scenes: Scene[] = [
     await page.getByRole('radio', { name: 'Metric' }).click();
     await page.getByRole('radio', { name: 'Other' }).click();
   }),
+  createScene('editor-validation', 'empty', /^Enter a/, async (page) => {
+    await openEditor(page);
+    await fillField(page, 'Width, feet', 'wide');
+    await clickButton(page, 'Save');
+  }),
   createScene('location', 'sample', 'Add track', openLocation),
   createScene('location-empty', 'empty', 'Add track', addLocation),
   createScene('location-editor', 'empty', 'Enter a name for the location.', async (page) => {
     await openLayout(page);
     await clickButton(page, 'Add location');
     await clickButton(page, 'Save');
+  }),
+  createScene('location-menu', 'empty', 'Edit name and notes', async (page) => {
+    await addLocation(page);
+    await clickButton(page, 'More actions');
   }),
   createScene('delete-blocked', 'sample', /Still in use/, async (page) => {
     await openLocation(page);
@@ -86,4 +95,9 @@ export const scenes: Scene[] = [
   createScene('structure', 'sample', 'Structure name', (page) =>
     openLocationRow(page, /^Freight house/),
   ),
+  createScene('device-validation', 'sample', /^Enter a name/, async (page) => {
+    await openLocation(page);
+    await clickButton(page, 'Add device');
+    await clickButton(page, 'Save');
+  }),
 ];

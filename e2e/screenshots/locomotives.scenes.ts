@@ -34,8 +34,22 @@ export const scenes: Scene[] = [
     await clickButton(page, 'Add locomotive');
     await clickButton(page, 'Save');
   }),
+  createScene('editor-error', 'sample', 'Try again', async (page) => {
+    await page.getByText('BN 2085').waitFor();
+    await injectFault(page, 'sqlRead');
+    await page.getByText('BN 2085').click();
+  }),
   createScene('basic-a', 'sample', 'Horsepower', openEditor),
   createScene('basic-b', 'sample', 'Coupler height OK', (page) => openEditor(page, 'Basic B')),
+  createScene('shared-address', 'sample', /also uses address/, async (page) => {
+    await openEditor(page, 'Basic B');
+    await fillField(page, 'DCC address', '2417');
+  }),
+  createScene('address-validation', 'sample', /^Enter an address/, async (page) => {
+    await openEditor(page, 'Basic B');
+    await fillField(page, 'DCC address', '');
+    await clickButton(page, 'Save');
+  }),
   createScene('functions', 'sample', 'Copy from…', (page) => openEditor(page, 'Functions')),
   createScene('copy-functions', 'sample', 'Another locomotive', async (page) => {
     await openEditor(page, 'Functions');

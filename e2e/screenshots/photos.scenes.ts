@@ -54,6 +54,11 @@ export const scenes: Scene[] = [
     await openViewer(page);
     await clickButton(page, 'More actions');
   }),
+  createScene('delete', 'sample', 'Delete this photo?', async (page) => {
+    await openViewer(page);
+    await clickButton(page, 'More actions');
+    await clickButton(page, 'Delete');
+  }),
   createScene('viewer-missing', 'sample', 'Photo is missing', async (page) => {
     await deletePhotoFiles(page);
     await openGrid(page);

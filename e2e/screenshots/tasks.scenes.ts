@@ -14,6 +14,11 @@ async function openDoneTasks(page: Page) {
   await page.getByRole('tab', { name: 'Done' }).click();
 }
 
+async function openDoneEditor(page: Page) {
+  await openDoneTasks(page);
+  await page.getByText('Clean the staging tracks').click();
+}
+
 export const scenes: Scene[] = [
   createScene('empty', 'empty', 'Add your first task', openTasks),
   createScene('open', 'sample', 'Fix the dead frog', openTasks),
@@ -49,7 +54,12 @@ export const scenes: Scene[] = [
     await page.getByText('Fix the dead frog').click();
   }),
   createScene('editor-done', 'sample', 'Progress', async (page) => {
-    await openDoneTasks(page);
-    await page.getByText('Clean the staging tracks').click();
+    await openDoneEditor(page);
+    await page.getByText('Took', { exact: true }).scrollIntoViewIfNeeded();
+  }),
+  createScene('clear-times', 'sample', /goes back to Open/, async (page) => {
+    await openDoneEditor(page);
+    await clickButton(page, 'More actions');
+    await clickButton(page, 'Clear times');
   }),
 ];
