@@ -7,6 +7,8 @@ const lightColors = {
   /** Dialogs and sheets. */
   raisedSurface: '#FFFFFF',
   outline: '#E4E6EA',
+  /** At least 3:1 against the page, because an empty field has no other visible edge. */
+  fieldOutline: '#8D939E',
   textPrimary: '#121214',
   textSecondary: '#626975',
   /** Too faint for text. */
@@ -15,6 +17,7 @@ const lightColors = {
   onPrimary: '#FFFFFF',
   primaryText: '#C22522',
   featureSurface: '#121214',
+  toastSurface: '#121214',
   scrim: 'rgba(0, 0, 0, 0.55)',
   positiveFill: '#DCFCE7',
   positiveText: '#166534',
@@ -33,6 +36,7 @@ const darkColors: typeof lightColors = {
   surface: '#1B1B21',
   raisedSurface: '#141419',
   outline: '#2C2D35',
+  fieldOutline: '#60656F',
   textPrimary: '#F4F4F5',
   textSecondary: '#A2A8B3',
   iconMuted: '#6C727E',
@@ -40,6 +44,7 @@ const darkColors: typeof lightColors = {
   onPrimary: '#FFFFFF',
   primaryText: '#FF7A73',
   featureSurface: '#1B1B21',
+  toastSurface: '#3A3B45',
   scrim: 'rgba(0, 0, 0, 0.7)',
   positiveFill: '#11301D',
   positiveText: '#7BE0A0',
@@ -65,7 +70,14 @@ export const lightTheme: Theme = { isDark: false, colors: lightColors };
 export const darkTheme: Theme = { isDark: true, colors: darkColors };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const radii = { thumbnail: 8, card: 12, feature: 16, full: 999 } as const;
+export const radii = {
+  thumbnail: 8,
+  card: 12,
+  feature: 16,
+  sheet: 20,
+  button: 30,
+  full: 999,
+} as const;
 export const sizes = {
   touchTarget: 44,
   control: 48,
@@ -76,6 +88,9 @@ export const PRESSED_STYLE = { opacity: 0.6 } as const;
 
 /** Limits the text scale of labels in fixed-width controls and of already large titles. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.35;
+
+/** Keeps a heading just larger than body text at twice its size. */
+export const HEADING_FONT_SCALE_LIMIT = 1.6;
 
 export const fonts = {
   regular: 'Inter_400Regular',

@@ -2,14 +2,16 @@ import { useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, sizes, spacing } from '../theme';
+import { COMPACT_FONT_SCALE_LIMIT, createStylesHook, radii, sizes, spacing } from '../theme';
 import { AppModal, type AppModalProps } from './AppModal';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 import { Fill, Row } from './Stack';
 
+const MAX_TALL_SHEET_HEIGHT = 860;
+
 interface BottomSheetProps extends AppModalProps {
-  /** Fills the screen's height, as a virtualized list requires. */
+  /** Fills a phone's height, as a virtualized list requires. */
   isTall?: boolean;
 }
 
@@ -36,7 +38,12 @@ export function BottomSheet({ isTall, children, ...modalProps }: BottomSheetProp
         >
           <Row style={styles.header}>
             <Fill>
-              <AppText variant="heading" role="heading" numberOfLines={2}>
+              <AppText
+                variant="heading"
+                role="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              >
                 {title}
               </AppText>
             </Fill>
@@ -60,10 +67,10 @@ const useStyles = createStylesHook((colors) => ({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     flexShrink: 1,
-    borderTopLeftRadius: 20,
-    borderTopRightRadius: 20,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     backgroundColor: colors.raisedSurface,
   },
-  tallSheet: { flex: 1 },
+  tallSheet: { flex: 1, maxHeight: MAX_TALL_SHEET_HEIGHT },
   header: { padding: spacing.lg, paddingBottom: spacing.sm },
 }));

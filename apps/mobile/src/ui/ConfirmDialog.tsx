@@ -5,7 +5,6 @@ import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { DialogCard } from './DialogCard';
-import { Column } from './Stack';
 import { useActionAfterDismissal } from './useSheet';
 import { WindowOverlay } from './WindowOverlay';
 
@@ -36,6 +35,18 @@ function ConfirmDialog({
   const [isOpen, setIsOpen] = useState(true);
   const closeDialog = () => setIsOpen(false);
   const { closeAndRun, onDismissed } = useActionAfterDismissal(closeDialog);
+  const buttons = (
+    <>
+      {confirm && (
+        <Button
+          label={confirm.label}
+          variant={confirm.isDestructive ? 'destructive' : 'primary'}
+          onPress={() => closeAndRun(confirm.onPress)}
+        />
+      )}
+      <Button label={cancelLabel} variant="secondary" onPress={closeDialog} />
+    </>
+  );
   return (
     <DialogLayer
       title={title}
@@ -46,18 +57,8 @@ function ConfirmDialog({
         onDismissed();
       }}
     >
-      <DialogCard title={title}>
+      <DialogCard title={title} buttons={buttons}>
         {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-        <Column gap="sm">
-          {confirm && (
-            <Button
-              label={confirm.label}
-              variant={confirm.isDestructive ? 'destructive' : 'primary'}
-              onPress={() => closeAndRun(confirm.onPress)}
-            />
-          )}
-          <Button label={cancelLabel} variant="secondary" onPress={closeDialog} />
-        </Column>
       </DialogCard>
     </DialogLayer>
   );

@@ -1,23 +1,38 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { createStylesHook, spacing } from '../theme';
+import { createStylesHook, HEADING_FONT_SCALE_LIMIT, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 
+interface DialogCardProps {
+  title: string;
+  /** They stay visible while the title and `children` scroll. */
+  buttons: ReactNode;
+  children: ReactNode;
+}
+
 /** The centered card of a dialog. */
-export function DialogCard({ title, children }: { title: string; children: ReactNode }) {
+export function DialogCard({ title, buttons, children }: DialogCardProps) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <ScrollView
-        style={styles.card}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-        {children}
-      </ScrollView>
+      <View style={styles.card}>
+        <ScrollView
+          persistentScrollbar
+          alwaysBounceVertical={false}
+          style={styles.body}
+          contentContainerStyle={styles.content}
+        >
+          <AppText
+            variant="heading"
+            role="heading"
+            maxFontSizeMultiplier={HEADING_FONT_SCALE_LIMIT}
+          >
+            {title}
+          </AppText>
+          {children}
+        </ScrollView>
+        <View style={styles.buttons}>{buttons}</View>
+      </View>
     </View>
   );
 }
@@ -32,13 +47,16 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'box-none',
   },
   card: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 400,
-    borderRadius: 20,
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.raisedSurface,
   },
-  content: { gap: spacing.md, padding: 20 },
+  body: { flexGrow: 0 },
+  content: { gap: spacing.md, padding: 20, paddingBottom: spacing.xs },
+  buttons: { gap: spacing.sm, padding: 20, paddingTop: spacing.lg },
 }));

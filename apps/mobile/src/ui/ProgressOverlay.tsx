@@ -25,26 +25,28 @@ export function ProgressOverlay({ title, fraction, onCancel }: ProgressOverlayPr
     return () => subscription.remove();
   }, []);
 
+  const cancelButton = (
+    <Button
+      label={isCancelling ? 'Canceling…' : 'Cancel'}
+      variant="secondary"
+      isDisabled={isCancelling}
+      onPress={() => {
+        setIsCancelling(true);
+        onCancel();
+      }}
+    />
+  );
   return (
     <View
       collapsable={false}
       style={[StyleSheet.absoluteFill, isVisible && { backgroundColor: colors.scrim }]}
     >
       {isVisible && (
-        <DialogCard title={title}>
+        <DialogCard title={title} buttons={cancelButton}>
           <ProgressIndicator label={title} fraction={fraction} />
           <AppText variant="caption" color="textSecondary" isTabular>
             {Math.round(fraction * 100)}% · Keep Yardbook open
           </AppText>
-          <Button
-            label={isCancelling ? 'Canceling…' : 'Cancel'}
-            variant="secondary"
-            isDisabled={isCancelling}
-            onPress={() => {
-              setIsCancelling(true);
-              onCancel();
-            }}
-          />
         </DialogCard>
       )}
     </View>
