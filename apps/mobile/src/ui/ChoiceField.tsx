@@ -24,6 +24,7 @@ export function ChoiceField<T extends string>({
       {options.length <= MAX_SEGMENT_COUNT ? (
         <SegmentedControl
           role="radio"
+          isField
           label={frameProps.label}
           options={options}
           value={value}

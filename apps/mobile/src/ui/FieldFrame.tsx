@@ -57,8 +57,13 @@ export const useFieldBoxStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.outline,
+    borderColor: colors.fieldOutline,
   },
-  focused: { borderColor: colors.textPrimary },
-  invalid: { borderColor: colors.criticalText },
+  focused: {
+    borderColor: colors.textPrimary,
+    outlineColor: colors.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.criticalText, outlineColor: colors.criticalText },
 }));

@@ -18,6 +18,8 @@ interface SegmentedControlProps<T extends string> {
   onChange: (value: T) => void;
   /** `tab` switches views; `radio` edits a value. */
   role?: 'tab' | 'radio';
+  /** Gives it a form field's height, and segments of equal width. */
+  isField?: boolean;
 }
 
 export function SegmentedControl<T extends string>({
@@ -26,6 +28,7 @@ export function SegmentedControl<T extends string>({
   value,
   onChange,
   role = 'tab',
+  isField,
 }: SegmentedControlProps<T>) {
   const styles = useStyles();
   return (
@@ -45,7 +48,7 @@ export function SegmentedControl<T extends string>({
             role={role}
             {...selectionState}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isField && styles.fieldTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -79,6 +82,7 @@ const useStyles = createStylesHook((colors) => ({
     minWidth: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
+  fieldTarget: { flexBasis: 0, minHeight: sizes.control },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

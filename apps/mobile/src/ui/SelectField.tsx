@@ -47,5 +47,6 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  box: { gap: spacing.xs, paddingLeft: 14, paddingRight: 10, paddingVertical: spacing.sm },
+  // Two lines fit the box's minimum height, so that fields in a row stay level.
+  box: { gap: spacing.xs, paddingLeft: 14, paddingRight: 10, paddingVertical: 2 },
 });

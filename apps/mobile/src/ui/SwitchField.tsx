@@ -52,7 +52,7 @@ const useStyles = createStylesHook((colors) => ({
     height: 28,
     padding: 2,
     borderRadius: radii.full,
-    backgroundColor: colors.iconMuted,
+    backgroundColor: colors.fieldOutline,
   },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: { width: 24, height: 24, borderRadius: radii.full, backgroundColor: colors.onPrimary },
