@@ -3,8 +3,7 @@ import { joinParts } from '@yardbook/core/text/joinParts';
 import { ITEM_KIND_LABELS } from '@yardbook/core/text/labels';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { AppText } from '../../ui/AppText';
-import { Fill, Row } from '../../ui/Stack';
+import { RecordSummary } from '../../ui/RecordSummary';
 import { ItemThumbnail } from './ItemThumbnail';
 
 /** The head of the editor, which follows the form's current values. */
@@ -15,17 +14,12 @@ export function ItemSummary({ children }: { children?: ReactNode }) {
     name: ['name', 'kind', 'storageLocation', 'photos'],
   });
   return (
-    <Row gap="md">
-      <ItemThumbnail path={photos[0]?.thumbnailUri} kind={kind} size={80} />
-      <Fill>
-        <AppText variant="heading" numberOfLines={1}>
-          {name.trim() || 'New item'}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {joinParts([ITEM_KIND_LABELS[kind], storageLocation])}
-        </AppText>
-        <Row>{children}</Row>
-      </Fill>
-    </Row>
+    <RecordSummary
+      thumbnail={<ItemThumbnail path={photos[0]?.thumbnailUri} kind={kind} size={80} />}
+      name={name.trim() || 'New item'}
+      description={joinParts([ITEM_KIND_LABELS[kind], storageLocation])}
+    >
+      {children}
+    </RecordSummary>
   );
 }

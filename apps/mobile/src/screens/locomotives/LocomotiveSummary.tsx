@@ -4,8 +4,7 @@ import { formatLocomotiveName } from '@yardbook/core/text/labels';
 import { useWatch, type Control } from 'react-hook-form';
 import { AvailabilityBadge } from '../../components/AvailabilityBadge';
 import { useFormatter } from '../../data/preferences';
-import { AppText } from '../../ui/AppText';
-import { Column, Fill, Row } from '../../ui/Stack';
+import { RecordSummary } from '../../ui/RecordSummary';
 import { useIsNarrow } from '../../ui/useIsNarrow';
 import { LocomotiveThumbnail } from './LocomotiveThumbnail';
 
@@ -31,21 +30,12 @@ export function LocomotiveSummary({ control }: { control: Control<LocomotiveInpu
     horsepower ? `${formatNumber(horsepower)} hp` : null,
   ]);
   return (
-    <Row gap="md">
-      <LocomotiveThumbnail path={photos[0]?.thumbnailUri} width={isNarrow ? 88 : 112} />
-      <Fill>
-        <Column gap="xs">
-          <AppText variant="heading" numberOfLines={2}>
-            {formatLocomotiveName({ roadName, roadNumber }) || 'New locomotive'}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {description || 'No model yet'}
-          </AppText>
-          <Row>
-            <AvailabilityBadge availability={availability} />
-          </Row>
-        </Column>
-      </Fill>
-    </Row>
+    <RecordSummary
+      thumbnail={<LocomotiveThumbnail path={photos[0]?.thumbnailUri} width={isNarrow ? 88 : 112} />}
+      name={formatLocomotiveName({ roadName, roadNumber }) || 'New locomotive'}
+      description={description || 'No model yet'}
+    >
+      <AvailabilityBadge availability={availability} />
+    </RecordSummary>
   );
 }

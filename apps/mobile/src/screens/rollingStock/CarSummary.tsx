@@ -2,9 +2,8 @@ import { joinParts } from '@yardbook/core/text/joinParts';
 import { formatCarName } from '@yardbook/core/text/labels';
 import { useWatch, type Control } from 'react-hook-form';
 import { Thumbnail } from '../../components/Thumbnail';
-import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
-import { Column, Fill, Row } from '../../ui/Stack';
+import { RecordSummary } from '../../ui/RecordSummary';
 import { useIsNarrow } from '../../ui/useIsNarrow';
 import { BoxcarDrawing } from './BoxcarDrawing';
 import type { CarFormValues } from './carForm';
@@ -20,30 +19,25 @@ export function CarSummary({ control }: { control: Control<CarFormValues> }) {
   const name = formatCarName({ reportingMark, number });
   const description = joinParts([carType, model]);
   const typeIcon = getCarTypeIcon(carType);
+  const thumbnail = (
+    <Thumbnail
+      path={photos[0]?.thumbnailUri}
+      width={thumbnailWidth}
+      height={Math.round(thumbnailWidth * 0.7)}
+      placeholder={
+        typeIcon === DEFAULT_CAR_ICON ? (
+          <BoxcarDrawing width={thumbnailWidth * 0.86} color="iconMuted" />
+        ) : (
+          <Icon name={typeIcon} size={thumbnailWidth * 0.6} color="iconMuted" />
+        )
+      }
+    />
+  );
   return (
-    <Row gap="md">
-      <Thumbnail
-        path={photos[0]?.thumbnailUri}
-        width={thumbnailWidth}
-        height={Math.round(thumbnailWidth * 0.7)}
-        placeholder={
-          typeIcon === DEFAULT_CAR_ICON ? (
-            <BoxcarDrawing width={thumbnailWidth * 0.86} color="iconMuted" />
-          ) : (
-            <Icon name={typeIcon} size={thumbnailWidth * 0.6} color="iconMuted" />
-          )
-        }
-      />
-      <Fill>
-        <Column gap="xs">
-          <AppText variant="heading" numberOfLines={1}>
-            {name || 'New car'}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {description || (name ? 'No type yet' : 'Start with the mark and number')}
-          </AppText>
-        </Column>
-      </Fill>
-    </Row>
+    <RecordSummary
+      thumbnail={thumbnail}
+      name={name || 'New car'}
+      description={description || (name ? 'No type yet' : 'Start with the mark and number')}
+    />
   );
 }
