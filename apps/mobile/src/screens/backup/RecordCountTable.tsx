@@ -51,7 +51,7 @@ export function RecordCountTable({ columns }: RecordCountTableProps) {
           <View key={tableName} accessible role="group" aria-label={describeRow(tableName, label)}>
             <Row style={styles.row}>
               <Fill>
-                <AppText>{label}</AppText>
+                <AppText maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>{label}</AppText>
               </Fill>
               {columns.map(({ title, counts }, index) => (
                 <AppText
@@ -76,5 +76,5 @@ export function RecordCountTable({ columns }: RecordCountTableProps) {
 const styles = StyleSheet.create({
   header: { justifyContent: 'flex-end', paddingHorizontal: 15 },
   row: { paddingHorizontal: 14, paddingVertical: spacing.sm },
-  figure: { minWidth: 64, textAlign: 'right' },
+  figure: { minWidth: 64, letterSpacing: 0, textAlign: 'right' },
 });

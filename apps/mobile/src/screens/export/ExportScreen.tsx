@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Database } from '@yardbook/core/database/tables';
 import { countExportable, type ExportRequest } from '@yardbook/core/export/exportRecords';
 import { IMPORT_TARGETS, type ImportTarget } from '@yardbook/core/import/schema';
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import { IMPORT_TARGET_NAMES } from '../../components/importTargets';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -11,9 +11,8 @@ import { useDatabaseQuery } from '../../data/queries';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { EmptyView } from '../../ui/EmptyView';
-import { Icon } from '../../ui/Icon';
 import { ListGroup } from '../../ui/ListGroup';
-import { ListItem } from '../../ui/ListItem';
+import { RadioItem } from '../../ui/RadioItem';
 import { ScreenFooter } from '../../ui/ScreenFooter';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useExport } from './useExport';
@@ -26,26 +25,6 @@ function listTargetCounts(database: Database) {
       target,
       ...(await countExportable(database, target)),
     })),
-  );
-}
-
-function RadioItem({
-  isSelected,
-  ...itemProps
-}: ComponentProps<typeof ListItem> & { isSelected: boolean }) {
-  const indicator = (
-    <Icon
-      name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-      color={isSelected ? 'primaryText' : 'textSecondary'}
-    />
-  );
-  return (
-    <ListItem
-      {...itemProps}
-      role="radio"
-      aria-checked={isSelected}
-      trailing={itemProps.disabled ? null : indicator}
-    />
   );
 }
 

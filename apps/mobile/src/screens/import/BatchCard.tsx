@@ -5,10 +5,12 @@ import { StyleSheet } from 'react-native';
 import { IMPORT_TARGET_NAMES } from '../../components/importTargets';
 import { useCoreMutation } from '../../data/mutations';
 import { useFormatter } from '../../data/preferences';
+import { spacing } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useShowDialog } from '../../ui/ConfirmDialog';
+import { Divider } from '../../ui/Divider';
 import { Icon } from '../../ui/Icon';
 import { Fill, Row } from '../../ui/Stack';
 import { StatusBadge } from '../../ui/StatusBadge';
@@ -56,8 +58,8 @@ export function BatchCard({ batch }: { batch: ImportBatch }) {
   const { noun, icon } = IMPORT_TARGET_NAMES[batch.target];
   const color = batch.undone ? 'textSecondary' : 'textPrimary';
   return (
-    <Card>
-      <Row gap="md">
+    <Card style={styles.card}>
+      <Row gap="md" style={styles.summary}>
         <Icon name={icon} color={color} />
         <Fill>
           <AppText variant="title" color={color} numberOfLines={2}>
@@ -66,22 +68,32 @@ export function BatchCard({ batch }: { batch: ImportBatch }) {
           <AppText variant="caption" color="textSecondary">
             {joinParts([formatCount(batch.rowCount, noun), formatTimestamp(batch.createdAt)])}
           </AppText>
+          {batch.undone && (
+            <Row style={styles.badge}>
+              <StatusBadge label="Undone" tone="neutral" />
+            </Row>
+          )}
         </Fill>
-        {batch.undone && <StatusBadge label="Undone" tone="neutral" />}
       </Row>
       {!batch.undone && (
-        <Button
-          label="Undo import"
-          accessibilityLabel={`Undo import of ${batch.fileName}`}
-          icon="undo-variant"
-          variant="link"
-          isBusy={isUndoing}
-          onPress={confirmUndo}
-          style={styles.undo}
-        />
+        <>
+          <Divider />
+          <Button
+            label="Undo import"
+            accessibilityLabel={`Undo import of ${batch.fileName}`}
+            icon="undo-variant"
+            variant="link"
+            isBusy={isUndoing}
+            onPress={confirmUndo}
+          />
+        </>
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ undo: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  summary: { padding: 14 },
+  badge: { marginTop: spacing.xs },
+});

@@ -5,7 +5,7 @@ import { joinParts } from '@yardbook/core/text/joinParts';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '../../data/preferences';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, createStylesHook, radii, spacing } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { ListGroup } from '../../ui/ListGroup';
@@ -46,7 +46,12 @@ function ColumnRow({ header, samples, destination, isMapped, onPress }: ColumnRo
         </AppText>
       </Fill>
       <View style={[styles.pill, isMapped && styles.mappedPill]}>
-        <AppText variant={isMapped ? 'label' : 'caption'} color={color} style={styles.pillLabel}>
+        <AppText
+          variant={isMapped ? 'label' : 'caption'}
+          color={color}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.pillLabel}
+        >
           {destination}
         </AppText>
         <Icon name="chevron-down" size={16} color={color} />

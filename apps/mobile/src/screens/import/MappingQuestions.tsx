@@ -12,8 +12,12 @@ import { listNumberReadings } from '@yardbook/core/import/values/numbers';
 import type { ColumnUnit } from '@yardbook/core/import/values/units';
 import { findScale, SCALES } from '@yardbook/core/layout/scales';
 import { Fragment } from 'react';
+import { View } from 'react-native';
 import { ChoiceField } from '../../ui/ChoiceField';
+import { FieldFrame } from '../../ui/FieldFrame';
+import { ListGroup } from '../../ui/ListGroup';
 import { createOptions } from '../../ui/options';
+import { RadioItem } from '../../ui/RadioItem';
 import { OptionField } from './OptionField';
 import { UNIT_LABELS } from './unitLabels';
 
@@ -32,18 +36,23 @@ interface SeparatorQuestionProps {
 
 function SeparatorQuestion({ header, ambiguousText, column, onChange }: SeparatorQuestionProps) {
   const { withPoint, withComma } = listNumberReadings(ambiguousText, false);
-  const createOption = (value: '.' | ',', reading: number | null) => ({
-    value,
-    label: `${String(reading)} (${ambiguousText.includes(value) ? 'decimals' : 'thousands'})`,
-  });
-  return (
-    <ChoiceField<'.' | ',' | 'unanswered'>
-      label={`In ${quoteText(header)}, what does ${ambiguousText} mean?`}
-      hint="Your answer applies to the whole column."
-      options={[createOption('.', withPoint), createOption(',', withComma)]}
-      value={column.decimalSeparator ?? 'unanswered'}
-      onChange={(value) => onChange({ decimalSeparator: value === '.' ? '.' : ',' })}
+  const question = `In ${quoteText(header)}, what does ${ambiguousText} mean?`;
+  const renderAnswer = (decimalSeparator: '.' | ',', reading: number | null) => (
+    <RadioItem
+      title={`${String(reading)} (${ambiguousText.includes(decimalSeparator) ? 'decimals' : 'thousands'})`}
+      isSelected={column.decimalSeparator === decimalSeparator}
+      onPress={() => onChange({ decimalSeparator })}
     />
+  );
+  return (
+    <FieldFrame label={question} hint="Your answer applies to the whole column.">
+      <View role="radiogroup" aria-label={question}>
+        <ListGroup>
+          {renderAnswer('.', withPoint)}
+          {renderAnswer(',', withComma)}
+        </ListGroup>
+      </View>
+    </FieldFrame>
   );
 }
 

@@ -9,6 +9,7 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Fill } from '../../ui/Stack';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { describeRow } from './describeRow';
 
 interface ReviewRowItemProps {
@@ -24,6 +25,7 @@ export const ReviewRowItem = memo(function ReviewRowItem({
 }: ReviewRowItemProps) {
   const styles = useStyles();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrow();
   const { isIncluded, errors, photos } = row;
   const isBlocking = isBlockingRow(row);
   const name = formatRecordName(row.record) || 'No name';
@@ -33,6 +35,11 @@ export const ReviewRowItem = memo(function ReviewRowItem({
   const details = summary
     ? [...summary.details, photos.length > 0 && formatter.formatCount(photos.length, 'photo')]
     : [isIncluded ? errors.map(({ message }) => message).join(' ') : 'Left out'];
+  const value = summary?.value ? (
+    <AppText variant="bodyStrong" isTabular style={!isNarrow && styles.trailingValue}>
+      {summary.value}
+    </AppText>
+  ) : null;
 
   return (
     <View testID="import-row" style={[styles.row, isBlocking && styles.blockingRow]}>
@@ -70,17 +77,14 @@ export const ReviewRowItem = memo(function ReviewRowItem({
               {warnings}
             </AppText>
           )}
+          {isNarrow && value}
         </Fill>
         {isBlocking && (
           <AppText variant="bodyStrong" color="criticalText">
             Fix
           </AppText>
         )}
-        {summary?.value ? (
-          <AppText variant="bodyStrong" isTabular style={styles.value}>
-            {summary.value}
-          </AppText>
-        ) : null}
+        {!isNarrow && value}
       </Touchable>
     </View>
   );
@@ -98,5 +102,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: 10,
     paddingRight: 14,
   },
-  value: { maxWidth: '42%', textAlign: 'right' },
+  trailingValue: { maxWidth: '42%', textAlign: 'right' },
 }));

@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { IMPORT_TARGET_NAMES } from '../../components/importTargets';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import type { SheetAction } from '../../ui/ActionSheet';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
@@ -19,7 +19,7 @@ import { GroupedRow } from '../../ui/ListGroup';
 import { OverflowMenu } from '../../ui/OverflowMenu';
 import { ScreenFooter } from '../../ui/ScreenFooter';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Column, Fill, Row } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { changeReview, useImportSession } from './importSession';
 import { ReviewBanners } from './ReviewBanners';
 import { ReviewRowItem } from './ReviewRowItem';
@@ -78,17 +78,20 @@ function ReviewFooter({ review, hasChanges, errorCount }: ReviewProps & { errorC
   return (
     <ScreenFooter>
       {errorCount > 0 && (
-        <Row>
-          <Fill>
-            <AppText variant="caption" color="textSecondary" aria-live="polite">
-              Fix or leave out {formatCount(errorCount, 'row')} to go on.
-            </AppText>
-          </Fill>
+        <Row wraps style={styles.errorRow}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            aria-live="polite"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.errorMessage}
+          >
+            Fix or leave out {formatCount(errorCount, 'row')} to go on.
+          </AppText>
           <Button
             label={`Leave ${pronoun} out`}
             variant="link"
             onPress={() => includeRows(isBlockingRow, false)}
-            style={styles.excludeButton}
           />
         </Row>
       )}
@@ -192,5 +195,6 @@ export function ReviewScreen() {
 const styles = StyleSheet.create({
   banners: { paddingBottom: spacing.sm },
   emptyMessage: { paddingVertical: spacing.xxl, textAlign: 'center' },
-  excludeButton: { maxWidth: '50%' },
+  errorRow: { justifyContent: 'flex-end' },
+  errorMessage: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });
