@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { HELP_PAGES } from '../src/help/helpPages';
+import { HELP_GROUPS, HELP_PAGES } from '../src/help/helpPages';
 import { fillField, openTab, pressButton, pressText } from './support/actions';
 import { createTestApp } from './support/testApp';
 
@@ -12,6 +12,12 @@ test('opens the help page of the current screen', async () => {
   await pressButton('Help for this screen');
 
   expect(await screen.findByText(HELP_PAGES.LocomotiveEditor.summary)).toBeOnTheScreen();
+});
+
+test('lists each help page in exactly one group', () => {
+  const groupedTopics = HELP_GROUPS.flatMap(({ pages }) => Object.keys(pages));
+
+  expect(groupedTopics).toEqual(Object.keys(HELP_PAGES));
 });
 
 test('searches the text of the help pages', async () => {

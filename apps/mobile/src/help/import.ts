@@ -60,7 +60,7 @@ export const IMPORT_HELP: HelpPages<ImportRoutes> = {
     sections: [
       {
         heading: 'Errors',
-        text: 'A red row can’t be imported as it is. Tap it to fix it, or uncheck it to leave it out. The ••• button includes or leaves out every row. A yellow note is only a warning.',
+        text: 'A red row can’t be imported as it is. Tap it to fix it, or uncheck it to leave it out. The ⋯ button includes or leaves out every row. A yellow note is only a warning.',
       },
       {
         heading: 'Missing photos',

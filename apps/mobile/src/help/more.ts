@@ -19,6 +19,10 @@ export const MORE_HELP: HelpPages<HelpRoutes & { More: undefined }> = {
         text: 'Import brings in a spreadsheet or a JMRI roster, and Export takes your lists out again. Backup & Restore saves everything in one file. Make a backup now and then, and keep a copy somewhere other than this phone.',
       },
       {
+        heading: 'Categories and Settings',
+        text: 'Categories are your own groups for inventory items and tasks. Settings has the theme, units, paper size and currency.',
+      },
+      {
         heading: 'Privacy',
         text: 'Yardbook has no account and sends nothing anywhere. On an iPhone, your own iCloud or computer backup of the whole phone includes Yardbook’s records, unless you turn that off in the iPhone’s Settings.',
       },
@@ -26,7 +30,7 @@ export const MORE_HELP: HelpPages<HelpRoutes & { More: undefined }> = {
   },
   Help: {
     title: 'Finding help',
-    summary: 'Every help topic in one list.',
+    summary: 'Every help topic, grouped by subject.',
     sections: [
       {
         heading: 'Search',

@@ -74,7 +74,7 @@ export const REPORTS_HELP: HelpPages<ReportsRoutes> = {
     sections: [
       {
         heading: 'What is on it',
-        text: 'The route and tracks, each locomotive with its address and labeled function keys, the numbered steps with empty boxes to tick, and lines for the crew and times.',
+        text: 'The route and tracks, each locomotive with its address and labeled function keys, the numbered steps with boxes to check off, and lines for the crew and times.',
       },
       PRINT_AND_SHARE_SECTION,
       {

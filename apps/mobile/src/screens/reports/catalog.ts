@@ -51,7 +51,7 @@ export const REPORT_CATALOG: Record<ReportType, CatalogEntry> = {
     icon: 'clipboard-check-outline',
     detail: 'Steps to hand to a crew',
     description:
-      'The route, locomotives and steps to tick off, with lines for the crew and times. Each job starts a new page.',
+      'The route, locomotives and steps to check off, with lines for the crew and times. Each job starts a new page.',
     filterKeys: ['jobId'],
     emptyMessage: 'No job is Ready. A job is Ready once it has a step and a locomotive.',
   },
@@ -90,8 +90,8 @@ export const REPORT_CATALOG: Record<ReportType, CatalogEntry> = {
   },
   shoppingList: {
     icon: 'cart-outline',
-    detail: 'Items that need reorder',
-    description: 'Every item at or below its reorder level, with a box to tick at the store.',
+    detail: 'Items that need reordering',
+    description: 'Every item at or below its reorder level, with a box to check at the store.',
     filterKeys: ['categoryId'],
     emptyMessage: 'No item is at or below its reorder level.',
   },
