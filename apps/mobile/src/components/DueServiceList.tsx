@@ -54,4 +54,6 @@ export function DueServiceList() {
   );
 }
 
-const styles = StyleSheet.create({ section: { paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+});

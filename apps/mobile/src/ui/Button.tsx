@@ -67,14 +67,16 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radii.full,
+    borderRadius: radii.button,
   },
-  primary: { backgroundColor: colors.primary },
+  // Stretches to the height of a neighbor whose label wraps.
+  primary: { alignSelf: 'stretch', backgroundColor: colors.primary },
   secondary: { borderWidth: 1.5, borderColor: colors.textPrimary },
   destructive: { backgroundColor: colors.criticalFill },
   link: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     paddingHorizontal: 0,
     gap: spacing.xs,
   },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Fill } from './Stack';
@@ -43,13 +43,18 @@ export function ListItem({
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={5}>
             {detail}
           </AppText>
         ) : null}
       </Fill>
       {value !== undefined && (
-        <AppText variant="caption" color="textSecondary" style={styles.value}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.value}
+        >
           {value}
         </AppText>
       )}

@@ -8,6 +8,8 @@ import { Fill, Row } from './Stack';
 
 /** On a narrower phone, an enlarged word such as "Inventory" would break beside the buttons. */
 const MIN_WIDTH_FOR_TITLE_SCALING = 375;
+/** On a narrower phone, a two-word title would wrap between Back and two buttons. */
+const MIN_WIDTH_FOR_FULL_SIZE_TITLE = 350;
 
 interface ScreenHeaderProps {
   title: string;
@@ -28,6 +30,7 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
           role="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={width < MIN_WIDTH_FOR_TITLE_SCALING ? 1 : COMPACT_FONT_SCALE_LIMIT}
+          style={onBack && width < MIN_WIDTH_FOR_FULL_SIZE_TITLE && styles.smallTitle}
         >
           {title}
         </AppText>
@@ -50,6 +53,7 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.md, paddingBottom: spacing.md },
   titleAfterBack: { marginLeft: spacing.xs },
+  smallTitle: { fontSize: 17, lineHeight: 22 },
   // As tall as a title with a subtitle, so that the content does not shift when counts load.
   tabTitle: { minHeight: 52, justifyContent: 'center' },
 });

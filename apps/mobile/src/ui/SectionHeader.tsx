@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
-import { Fill, Row } from './Stack';
+import { Row } from './Stack';
 
-/** `children` go at the right, usually a link button. */
+/** `children`, usually a link button, go at the right, or below when they do not fit. */
 export function SectionHeader({ title, children }: { title: string; children?: ReactNode }) {
   return (
-    <Row>
-      <Fill>
-        <AppText variant="overline" color="textSecondary" role="heading">
-          {title}
-        </AppText>
-      </Fill>
+    <Row wraps>
+      <AppText variant="overline" color="textSecondary" role="heading" style={styles.title}>
+        {title}
+      </AppText>
       {children}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 } });

@@ -40,8 +40,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
           style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
         >
           <View style={styles.toast}>
-            <Icon name="check" size={18} color="background" />
-            <AppText variant="control" color="background" numberOfLines={3} style={styles.message}>
+            <Icon name="check" size={18} color="onPrimary" />
+            <AppText variant="control" color="onPrimary" numberOfLines={3} style={styles.message}>
               {toast.message}
             </AppText>
           </View>
@@ -67,7 +67,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.feature,
-    backgroundColor: colors.textPrimary,
+    backgroundColor: colors.toastSurface,
   },
   message: { flexShrink: 1 },
 }));

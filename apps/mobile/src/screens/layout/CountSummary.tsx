@@ -29,7 +29,11 @@ export function CountSummary({ counts }: { counts: LocationCounts }) {
           <AppText variant="display" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
             {formatNumber(counts[key])}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
             {label}
           </AppText>
         </View>

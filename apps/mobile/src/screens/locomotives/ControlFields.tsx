@@ -13,7 +13,7 @@ import { FormNumberField } from '../../forms/FormNumberField';
 import { FormSwitchField } from '../../forms/FormSwitchField';
 import { FormTextField } from '../../forms/FormTextField';
 import { Banner } from '../../ui/Banner';
-import { Chip } from '../../ui/Chip';
+import { Button } from '../../ui/Button';
 import { FieldRow } from '../../ui/FieldRow';
 import { ListGroup } from '../../ui/ListGroup';
 import { createOptions } from '../../ui/options';
@@ -70,8 +70,10 @@ export function ControlFields({ locomotiveId }: { locomotiveId?: string }) {
       </FieldRow>
       {suggestedAddress !== null && suggestedAddress !== dccAddress && (
         <Row>
-          <Chip
+          <Button
             label={`Use road number ${suggestedAddress}`}
+            icon="auto-fix"
+            variant="link"
             onPress={() =>
               setValue('dccAddress', suggestedAddress, { shouldDirty: true, shouldValidate: true })
             }

@@ -58,7 +58,12 @@ function PhotoEditor({ photo, onEdited }: PhotoEditorProps) {
       <DarkScreen title={TITLE}>
         <Fill style={styles.missing}>
           <MissingPhoto message="Its original file can’t be read, so it can’t be edited." />
-          <Button label="Go back" variant="secondary" onPress={() => leaveEditor()} />
+          <Button
+            label="Go back"
+            variant="secondary"
+            onPress={() => leaveEditor()}
+            style={styles.backButton}
+          />
         </Fill>
       </DarkScreen>
     );
@@ -133,6 +138,7 @@ export function PhotoEditorScreen({ route }: RouteProps<PhotoParams>) {
 
 const styles = StyleSheet.create({
   missing: { alignItems: 'center', justifyContent: 'center' },
+  backButton: { minWidth: 220 },
   controls: { paddingTop: spacing.lg, paddingBottom: spacing.lg },
   turnButtons: { justifyContent: 'center' },
   button: { flex: 1 },

@@ -37,10 +37,12 @@ export function ServiceEntryCard({ entry }: { entry: ServiceLogRow }) {
         <>
           <Divider />
           <Row wraps style={styles.dueRow}>
-            <StatusBadge
-              tone={isDue ? 'caution' : 'neutral'}
-              label={`${isDue ? 'Due' : 'Next due'} ${formatCalendarDate(nextDueDate)}`}
-            />
+            <Row style={styles.dueBadge}>
+              <StatusBadge
+                tone={isDue ? 'caution' : 'neutral'}
+                label={`${isDue ? 'Due' : 'Next due'} ${formatCalendarDate(nextDueDate)}`}
+              />
+            </Row>
             <Button
               label="Log as done"
               variant="link"
@@ -56,5 +58,6 @@ export function ServiceEntryCard({ entry }: { entry: ServiceLogRow }) {
 const styles = StyleSheet.create({
   card: { padding: 0 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
+  dueBadge: { paddingVertical: spacing.sm },
   dueRow: { justifyContent: 'space-between', paddingHorizontal: 14, paddingVertical: spacing.xs },
 });
