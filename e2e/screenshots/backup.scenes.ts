@@ -74,6 +74,7 @@ export const scenes: Scene[] = [
   {
     name: 'list-error',
     data: 'empty',
+    centeredText: 'Try again',
     async reachState(page) {
       await injectFault(page, 'fileRead');
       await openBackupScreen(page);
@@ -94,6 +95,7 @@ export const scenes: Scene[] = [
   {
     name: 'with-safety-copy',
     data: 'sample',
+    centeredText: /^Before a restore/,
     async reachState(page) {
       await openRestoreSummary(page);
       await confirmRestore(page);

@@ -1,5 +1,5 @@
 import { test } from '../support/test';
-import { listSceneAreas, openScene, waitForRendering } from './scenes';
+import { centerSceneText, listSceneAreas, openScene, waitForRendering } from './scenes';
 import { applyVariant, getScreenshotPath, listSelectedVariants } from './variants';
 
 for (const { area, scenes } of listSceneAreas()) {
@@ -9,6 +9,7 @@ for (const { area, scenes } of listSceneAreas()) {
       for (const variant of listSelectedVariants()) {
         await applyVariant(page, variant);
         await waitForRendering(page);
+        await centerSceneText(page, scene);
         await page.screenshot({ path: getScreenshotPath(area, scene.name, variant) });
       }
     });

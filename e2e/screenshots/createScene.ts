@@ -1,4 +1,4 @@
-import type { Scene } from './scenes';
+import { findVisibleText, type Scene } from './scenes';
 
 /** Returns a scene that runs `runSteps` and then waits for `expectedText`. */
 export function createScene(
@@ -12,7 +12,13 @@ export function createScene(
     data,
     async reachState(page) {
       await runSteps?.(page);
-      await page.getByText(expectedText).filter({ visible: true }).last().waitFor();
+      await findVisibleText(page, expectedText).waitFor();
     },
   };
+}
+
+/** As `createScene`, for an `expectedText` that is below the fold in some variant. */
+export function createScrolledScene(...parameters: Parameters<typeof createScene>): Scene {
+  const [, , expectedText] = parameters;
+  return { ...createScene(...parameters), centeredText: expectedText };
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { clickButton } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { chooseImportFile, createItemsZip, openMoreItem } from '../support/importFiles';
-import { createScene } from './createScene';
+import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
 
 const LONG_NAME =
@@ -47,7 +47,7 @@ export const scenes: Scene[] = [
     await openMapping(page);
     await clickButton(page, 'Bin: Storage location');
   }),
-  createScene('mapping-separator', 'empty', 'what does 1.250 mean', (page) =>
+  createScrolledScene('mapping-separator', 'empty', 'what does 1.250 mean', (page) =>
     chooseImportFile(page, 'brass.csv', 'Brass;\nName;Price\nShay;1.250\nClimax;980'),
   ),
   createScene('mapping-locations', 'empty', 'Scale feet', (page) =>
@@ -85,12 +85,12 @@ export const scenes: Scene[] = [
     await clickButton(page, 'Import 5 items');
   }),
   createScene('result', 'empty', '5 items imported', finishImport),
-  createScene('history', 'empty', 'Undo import', async (page) => {
+  createScrolledScene('history', 'empty', 'Undo import', async (page) => {
     await finishImport(page);
     await clickButton(page, 'Back to Import');
   }),
   createScene('undo', 'empty', 'Delete 5 items', openUndoQuestion),
-  createScene('undone', 'empty', /^Undone$/, async (page) => {
+  createScrolledScene('undone', 'empty', /^Undone$/, async (page) => {
     await openUndoQuestion(page);
     await clickButton(page, 'Delete 5 items');
   }),

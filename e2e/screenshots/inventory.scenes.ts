@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { clickButton, fillField, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
-import { createScene } from './createScene';
+import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
 
 const LONG_NAME = 'Laser-cut two-stall engine house with machine shop, sand tower and ash pit kit';
@@ -56,10 +56,7 @@ export const scenes: Scene[] = [
     await clickButton(page, 'Save');
   }),
   createScene('editor', 'sample', 'Copy to roster', openEditor),
-  createScene('editor-end', 'sample', 'Asking price', async (page) => {
-    await openEditor(page);
-    await page.getByText('Choose photos').scrollIntoViewIfNeeded();
-  }),
+  createScrolledScene('editor-end', 'sample', 'Photos · 1', openEditor),
   createScene('category-picker', 'sample', 'New category', async (page) => {
     await openEditor(page);
     await clickButton(page, 'Category: Kits');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { clickButton, fillField, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { openJob, openJobOrder } from '../support/jobs';
-import { createScene } from './createScene';
+import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
 
 const LONG_NAME =
@@ -69,10 +69,7 @@ const editorScenes = [
     await clickButton(page, 'Save');
   }),
   createScene('editor-ready', 'sample', 'Start session', (page) => openJob(page, 'Coal Drag')),
-  createScene('editor-steps', 'sample', 'Add step', async (page) => {
-    await enterLongTexts(page);
-    await page.getByRole('button', { name: 'Add step' }).scrollIntoViewIfNeeded();
-  }),
+  createScrolledScene('editor-steps', 'sample', /^Steps$/, enterLongTexts),
   createScene('editor-step-menu', 'sample', 'Delete step', async (page) => {
     await openJob(page, 'Coal Drag');
     await clickButton(page, 'Options for step 2');
@@ -105,10 +102,9 @@ const editorScenes = [
 
 const sessionScenes = [
   createScene('session', 'sample', /steps done/, (page) => openJob(page, 'Mill Creek Turn')),
-  createScene('session-locomotives', 'sample', 'Address', async (page) => {
-    await openJob(page, 'Mill Creek Turn');
-    await page.getByText('Address', { exact: true }).nth(1).scrollIntoViewIfNeeded();
-  }),
+  createScrolledScene('session-locomotives', 'sample', /^Address$/, (page) =>
+    openJob(page, 'Mill Creek Turn'),
+  ),
   createScene('session-long-name', 'sample', /steps done/, async (page) => {
     await enterLongTexts(page);
     await clickButton(page, 'Start session');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { clickButton, fillField, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
-import { createScene } from './createScene';
+import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
 
 const LONG_NAME =
@@ -61,7 +61,7 @@ export const scenes: Scene[] = [
     await page.getByRole('radio', { name: 'Metric' }).click();
     await page.getByRole('radio', { name: 'Other' }).click();
   }),
-  createScene('editor-validation', 'empty', /^Enter a/, async (page) => {
+  createScrolledScene('editor-validation', 'empty', /^Enter a/, async (page) => {
     await openEditor(page);
     await fillField(page, 'Width, feet', 'wide');
     await clickButton(page, 'Save');

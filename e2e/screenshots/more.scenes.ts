@@ -16,6 +16,7 @@ async function searchHelp(page: Page, search: string) {
 export const scenes: Scene[] = [
   { name: 'more', data: 'sample', reachState: openMore },
   { name: 'help', data: 'empty', reachState: (page) => searchHelp(page, '') },
+  { name: 'help-matches', data: 'empty', reachState: (page) => searchHelp(page, 'undo') },
   { name: 'help-no-matches', data: 'empty', reachState: (page) => searchHelp(page, 'zzz') },
   {
     name: 'help-page',

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { clickButton, fillField, openTab } from '../support/actions';
 import { dragColumnEdge, openCarTable, scrollCarTable } from '../support/carTable';
 import { injectFault } from '../support/faults';
-import { createScene } from './createScene';
+import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
 
 const LONG_NAME = 'Chicago, Milwaukee, St. Paul and Pacific Railroad, Rocky Mountain Division Line';
@@ -15,10 +15,6 @@ async function openEditor(page: Page, carName = 'ATSF 49212') {
 async function openBlankEditor(page: Page) {
   await openTab(page, 'Rolling Stock');
   await clickButton(page, 'New car');
-}
-
-async function scrollToTop(page: Page, text: string) {
-  await page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 }
 
 export const scenes: Scene[] = [
@@ -62,14 +58,10 @@ export const scenes: Scene[] = [
     await clickButton(page, 'Save');
   }),
   createScene('editor', 'sample', 'Reporting mark', openEditor),
-  createScene('editor-weight', 'sample', /The NMRA recommends/, async (page) => {
-    await openEditor(page, 'E&W 0042');
-    await scrollToTop(page, 'Length and weight');
-  }),
-  createScene('editor-photos', 'sample', 'Storage and notes', async (page) => {
-    await openEditor(page);
-    await scrollToTop(page, 'Storage and notes');
-  }),
+  createScrolledScene('editor-weight', 'sample', /The NMRA recommends/, (page) =>
+    openEditor(page, 'E&W 0042'),
+  ),
+  createScrolledScene('editor-photos', 'sample', 'Photos · 1', openEditor),
   createScene('validation', 'empty', 'Enter a car number.', async (page) => {
     await openBlankEditor(page);
     await clickButton(page, 'Save');

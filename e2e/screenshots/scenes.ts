@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { openPreview, type DataSetName } from '../../dev/server/openPreview';
@@ -12,6 +12,8 @@ export interface Scene {
   data: DataSetName;
   /** Starts on the Roster tab. Ends by waiting for an element that only this state shows. */
   reachState: (page: Page) => Promise<void>;
+  /** Text that is scrolled to the center in each variant, since its offset differs among them. */
+  centeredText?: string | RegExp;
 }
 
 /** Returns the `scenes` export of each `<area>.scenes.ts` in this directory. */
@@ -31,6 +33,18 @@ export async function waitForRendering(page: Page): Promise<void> {
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
+}
+
+export function findVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true }).last();
+}
+
+export async function centerSceneText(page: Page, { centeredText }: Scene): Promise<void> {
+  if (centeredText === undefined) return;
+  await findVisibleText(page, centeredText).evaluate((element) =>
+    element.scrollIntoView({ block: 'center' }),
+  );
+  await waitForRendering(page);
 }
 
 export async function openScene(page: Page, scene: Scene): Promise<void> {

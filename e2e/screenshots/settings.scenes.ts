@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { clickButton, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
-import { createScene } from './createScene';
+import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
 
 async function openSettings(page: Page) {
@@ -11,6 +11,7 @@ async function openSettings(page: Page) {
 
 export const scenes: Scene[] = [
   createScene('settings', 'empty', 'Paper size', openSettings),
+  createScrolledScene('about', 'empty', /^Privacy$/, openSettings),
   createScene('currency', 'empty', 'Euro (EUR)', async (page) => {
     await openSettings(page);
     await page.getByRole('button', { name: /^Currency/ }).click();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { clickButton, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
-import { createScene } from './createScene';
+import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
 
 async function openTasks(page: Page) {
@@ -53,10 +53,7 @@ export const scenes: Scene[] = [
     await openTasks(page);
     await page.getByText('Fix the dead frog').click();
   }),
-  createScene('editor-done', 'sample', 'Progress', async (page) => {
-    await openDoneEditor(page);
-    await page.getByText('Took', { exact: true }).scrollIntoViewIfNeeded();
-  }),
+  createScrolledScene('editor-done', 'sample', /^Took$/, openDoneEditor),
   createScene('clear-times', 'sample', /goes back to Open/, async (page) => {
     await openDoneEditor(page);
     await clickButton(page, 'More actions');
