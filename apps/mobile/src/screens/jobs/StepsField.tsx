@@ -55,6 +55,7 @@ export const StepsField = memo(function StepsField() {
         keyExtractor={(step, index) => `${step.id}:${index}`}
         // Every step is mounted, so that any of them can take the keyboard focus.
         initialNumToRender={Math.max(fields.length, 1)}
+        // The keyboard reveals an input only in its nearest scrollable ancestor: the form.
         scrollEnabled={false}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<SectionHeader title="Steps" />}
