@@ -1,5 +1,5 @@
 import type { SqlDriver } from '@yardbook/core/database/sqlDriver';
-import type { FileStore } from '@yardbook/core/files/fileStore';
+import type { FileStore, PickedFile } from '@yardbook/core/files/fileStore';
 import type { ImageProcessor } from '@yardbook/core/photos/imageProcessor';
 import type { DeviceLocale } from '@yardbook/core/preferences/schema';
 import type { ComponentType } from 'react';
@@ -26,16 +26,9 @@ export interface ImagePicker {
   deletePickedImage(image: PickedImage): Promise<void>;
 }
 
-export interface PickedDocument {
-  /** Outside app storage; pass it to `FileStore.copyExternalFile`. */
-  uri: string;
-  name: string;
-  byteCount: number | null;
-}
-
 export interface DocumentPicker {
   /** Resolves to null when cancelled. */
-  pickDocument(fileType: 'pdf' | 'any'): Promise<PickedDocument | null>;
+  pickDocument(fileType: 'pdf' | 'any'): Promise<PickedFile | null>;
   /** Asks for a directory, copies the FileStore file into it and verifies the copy's size. */
   saveToDirectory(path: string): Promise<'saved' | 'cancelled'>;
 }

@@ -26,9 +26,9 @@ async function listPhotoWidths({ database, files }: CoreContext): Promise<number
 
 async function createArchive(photoCell: string) {
   return createZipBytes({
-    '__MACOSX/Trains/._items.csv': 'clutter',
-    '__MACOSX/Trains/Images/._Front.JPG': 'clutter',
-    'Trains/.DS_Store': 'clutter',
+    '__MACOSX/Trains/._items.csv': 'metadata',
+    '__MACOSX/Trains/Images/._Front.JPG': 'metadata',
+    'Trains/.DS_Store': 'metadata',
     'Trains/Images/Front.JPG': await createJpegBytes(41),
     'Trains/Images/left, close.jpg': await createJpegBytes(42),
     'Trains/old/roof.jpg': await createJpegBytes(43),

@@ -1,7 +1,6 @@
-import { FileTooLargeError } from '../errors';
+import { checkMediaSize } from '../files/checkMediaSize';
 import { deleteReleasedFiles } from '../files/cleanup';
 import type { FileStore } from '../files/fileStore';
-import { MAX_MEDIA_FILE_BYTES } from '../limits';
 import { scaleProgress, type ProgressReporter } from '../progress';
 import { ignoreProgress, streamRange, type ChunkConsumer, type RangeReader } from './byteRanges';
 import { deflateBytes } from './compression';
@@ -84,8 +83,7 @@ export async function writeArchive(
       const reader = await files.openReader(sourcePath);
       try {
         const { byteCount } = reader;
-        if (byteCount > MAX_MEDIA_FILE_BYTES)
-          throw new FileTooLargeError(byteCount, MAX_MEDIA_FILE_BYTES);
+        checkMediaSize(byteCount);
         // The CRC precedes the data, and a FileWriter cannot seek, so the file is read twice.
         const crc32 =
           knownCrc32 ?? (await calculateCrc32(reader, scaleProgress(reportProgress, 0, 0.8)));

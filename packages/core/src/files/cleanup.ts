@@ -1,16 +1,13 @@
 import { splitIntoChunks } from '../arrays';
 import type { CoreContext } from '../context';
 import type { Database } from '../database/tables';
-import { listPhotoPaths } from '../photos/photoPaths';
+import { listPhotoPaths, PHOTO_PATH_COLUMNS } from '../photos/photoPaths';
 import { PDF_DIRECTORY, PHOTO_DIRECTORY } from './paths';
 
 const DELETE_CONCURRENCY = 16;
 
 export async function listReferencedPaths(database: Database): Promise<Set<string>> {
-  const photos = await database
-    .selectFrom('Photo')
-    .select(['fileUri', 'thumbnailUri', 'originalFileUri'])
-    .execute();
+  const photos = await database.selectFrom('Photo').select(PHOTO_PATH_COLUMNS).execute();
   const references = await database.selectFrom('Reference').select('fileUri').execute();
   return new Set([
     ...listPhotoPaths(photos),

@@ -3,6 +3,14 @@ export interface FileEntry {
   byteCount: number;
 }
 
+export interface PickedFile {
+  /** Outside app storage; pass it to `FileStore.copyExternalFile`. */
+  uri: string;
+  name: string;
+  /** Null when the picker does not report it. */
+  byteCount: number | null;
+}
+
 export interface FileReader {
   byteCount: number;
   /** Returns fewer than `length` bytes only at the end of the file. */

@@ -4,7 +4,7 @@ import { getRecord } from '../database/readRecords';
 import type { Database } from '../database/tables';
 import { ReferencedByJobsError } from '../errors';
 import { deleteReleasedFiles } from '../files/cleanup';
-import { listPhotoPaths } from '../photos/photoPaths';
+import { listPhotoPaths, PHOTO_PATH_COLUMNS } from '../photos/photoPaths';
 import type { ImportBatch } from './schema';
 import { PHOTO_OWNER_TYPES, TARGET_TABLES } from './targets/targetTables';
 
@@ -61,7 +61,7 @@ async function listBatchPhotoPaths(database: Database, batch: ImportBatch): Prom
   if (batch.target === 'locations') return [];
   const photos = await database
     .selectFrom('Photo')
-    .select(['fileUri', 'thumbnailUri', 'originalFileUri'])
+    .select(PHOTO_PATH_COLUMNS)
     .where('ownerType', '=', PHOTO_OWNER_TYPES[batch.target])
     .where('ownerId', 'in', selectRecordIds(database, batch))
     .execute();

@@ -6,6 +6,7 @@ import { deleteReleasedFiles } from '../files/cleanup';
 import { TEMPORARY_DIRECTORY } from '../files/paths';
 import { MAX_MEDIA_FILE_BYTES } from '../limits';
 import { UnreadableImageError } from '../photos/errors';
+import { decodePhoto } from '../photos/photoFiles';
 import type { ProgressReporter } from '../progress';
 import type { ImportSource } from './importSource';
 
@@ -47,9 +48,7 @@ export async function checkPhotos(
   reportProgress: ProgressReporter,
 ): Promise<void> {
   const decodeImage = async (uri: string) => {
-    const image = await context.images.decodeImage(uri, CHECK_DIMENSION).catch((error: unknown) => {
-      throw new UnreadableImageError(uri, error);
-    });
+    const image = await decodePhoto(context, uri, CHECK_DIMENSION);
     image.release();
   };
   for (const [index, entry] of entries.entries()) {

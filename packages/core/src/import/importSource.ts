@@ -2,7 +2,7 @@ import { openArchive, type Archive } from '../archive/openArchive';
 import type { CoreContext } from '../context';
 import { FileTooLargeError } from '../errors';
 import { deleteReleasedFiles } from '../files/cleanup';
-import type { FileStore } from '../files/fileStore';
+import type { FileStore, PickedFile } from '../files/fileStore';
 import { assertFreeSpace } from '../files/freeSpace';
 import { TEMPORARY_DIRECTORY } from '../files/paths';
 import { createProgressReporter, type OperationOptions } from '../progress';
@@ -26,12 +26,6 @@ export interface ImportSource {
   photoReadability: Map<string, boolean>;
   /** Deletes the app's copy of the file. Never rejects. */
   close: () => Promise<void>;
-}
-
-export interface PickedFile {
-  uri: string;
-  name: string;
-  byteCount: number | null;
 }
 
 const TEXT_FILE_NAME = /\.(csv|tsv|txt|xml)$/i;

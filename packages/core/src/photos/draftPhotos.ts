@@ -1,6 +1,6 @@
 import type { CoreContext } from '../context';
 import { deleteReleasedFiles } from '../files/cleanup';
-import { listPhotoPaths } from './photoPaths';
+import { listPhotoPaths, PHOTO_PATH_COLUMNS } from './photoPaths';
 import type { PhotoDraft } from './schema';
 
 /** Returns `photos` with the one that has `photoId` at `targetIndex`. Index 0 is the cover. */
@@ -25,14 +25,8 @@ export async function deleteUnsavedPhotoFiles(
   if (paths.length === 0) return;
   const savedPhotos = await context.database
     .selectFrom('Photo')
-    .select(['fileUri', 'thumbnailUri', 'originalFileUri'])
-    .where((where) =>
-      where.or([
-        where('fileUri', 'in', paths),
-        where('thumbnailUri', 'in', paths),
-        where('originalFileUri', 'in', paths),
-      ]),
-    )
+    .select(PHOTO_PATH_COLUMNS)
+    .where((where) => where.or(PHOTO_PATH_COLUMNS.map((column) => where(column, 'in', paths))))
     .execute();
   const savedPaths = new Set(listPhotoPaths(savedPhotos));
   await deleteReleasedFiles(

@@ -64,8 +64,12 @@ export async function savePhotoFiles(context: CoreContext, image: DecodedImage) 
   }
 }
 
-export function decodePhoto({ images }: CoreContext, uri: string): Promise<DecodedImage> {
-  return images.decodeImage(uri, MAX_PHOTO_DIMENSION).catch((error: unknown) => {
+export function decodePhoto(
+  { images }: CoreContext,
+  uri: string,
+  maxDimension = MAX_PHOTO_DIMENSION,
+): Promise<DecodedImage> {
+  return images.decodeImage(uri, maxDimension).catch((error: unknown) => {
     throw new UnreadableImageError(uri, error);
   });
 }

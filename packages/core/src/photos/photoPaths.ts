@@ -1,6 +1,8 @@
 import type { PhotoDraft } from './schema';
 
-type PhotoFiles = Pick<PhotoDraft, 'fileUri' | 'thumbnailUri' | 'originalFileUri'>;
+export const PHOTO_PATH_COLUMNS = ['fileUri', 'thumbnailUri', 'originalFileUri'] as const;
+
+type PhotoFiles = Pick<PhotoDraft, (typeof PHOTO_PATH_COLUMNS)[number]>;
 
 export function listPhotoPaths(photos: readonly PhotoFiles[]): string[] {
   return photos.flatMap(({ fileUri, thumbnailUri, originalFileUri }) =>

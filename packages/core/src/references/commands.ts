@@ -2,18 +2,12 @@ import type { CoreContext } from '../context';
 import { upsertRecord } from '../database/writeRecords';
 import { checkMediaSize } from '../files/checkMediaSize';
 import { deleteReleasedFiles } from '../files/cleanup';
+import type { PickedFile } from '../files/fileStore';
 import { PDF_DIRECTORY, sanitizeFileName, TEMPORARY_DIRECTORY } from '../files/paths';
 import { createProgressReporter, type OperationOptions } from '../progress';
 import { InvalidPdfError } from './errors';
 import { hasPdfHeader } from './pdfFiles';
 import { referenceInputSchema, type ReferenceInput } from './schema';
-
-interface PdfSource {
-  uri: string;
-  name: string;
-  /** Null when the picker does not report it. */
-  byteCount: number | null;
-}
 
 /** Creates a reference, or updates the one with `existingId`. Returns its id. */
 export async function saveReference(
@@ -38,7 +32,7 @@ function createTitle(fileName: string): string {
 /** Copies a picked PDF into app storage as a manual titled after the file. Returns its id. */
 export async function addPdfReference(
   context: CoreContext,
-  { uri, name, byteCount }: PdfSource,
+  { uri, name, byteCount }: PickedFile,
   options: OperationOptions = {},
 ): Promise<string> {
   const { files } = context;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { summarizeBackup, summarizePickedBackup } from '@yardbook/core/backup/backupSummary';
+import type { PickedFile } from '@yardbook/core/files/fileStore';
 import { useCoreMutation, useOperationMutation } from '../../data/mutations';
 import { useServices } from '../../services/ServicesContext';
-import type { PickedDocument } from '../../services/types';
 
 const TITLES = { progressTitle: 'Reading the backup', errorTitle: 'Can’t restore this file' };
 
@@ -17,7 +17,7 @@ export function useOpenRestore() {
 
   const pickedMutation = useOperationMutation(
     TITLES,
-    async (context, pickedFile: PickedDocument, options) => {
+    async (context, pickedFile: PickedFile, options) => {
       const summary = await summarizePickedBackup(context, pickedFile, options);
       navigation.navigate('RestoreBackup', { summary, pickedFileName: pickedFile.name });
     },

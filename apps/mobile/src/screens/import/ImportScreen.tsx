@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import type { PickedFile } from '@yardbook/core/files/fileStore';
 import { guessTarget } from '@yardbook/core/import/guessColumns';
 import { listImportBatches } from '@yardbook/core/import/history';
-import { openImportSource, type PickedFile } from '@yardbook/core/import/importSource';
+import { openImportSource } from '@yardbook/core/import/importSource';
 import { guessMapping, loadMappingDefaults } from '@yardbook/core/import/mapping';
 import type { ImportTarget } from '@yardbook/core/import/schema';
 import { StyleSheet } from 'react-native';

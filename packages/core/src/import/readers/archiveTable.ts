@@ -7,7 +7,7 @@ import type { SourceTable } from '../sourceTable';
 import { readLocomotiveFiles, readTable } from './readTable';
 
 /** Directories, and what macOS, Windows and Excel add to an archive. */
-const CLUTTER = /(^|[/\\])(__MACOSX[/\\]|(\.|~\$)[^/\\]+$|thumbs\.db$|desktop\.ini$|$)/i;
+const IGNORED_ENTRY = /(^|[/\\])(__MACOSX[/\\]|(\.|~\$)[^/\\]+$|thumbs\.db$|desktop\.ini$|$)/i;
 /** The entries that identify an Excel, OpenDocument or Numbers file, or such a file itself. */
 const WORKBOOK = /^(xl\/workbook\.|mimetype$|index\/document\.iwa$)|\.(xlsx?|xlsm|ods|numbers)$/i;
 const WORD_DOCUMENT = /^\[content_types\]\.xml$/i;
@@ -15,7 +15,7 @@ const ROSTER_INDEX = /(^|[/\\])roster\.xml$/i;
 const MAX_LISTED_NAME_COUNT = 3;
 
 export function listContentEntries(archive: Archive): ArchiveEntry[] {
-  return archive.entries.filter(({ name }) => !CLUTTER.test(name));
+  return archive.entries.filter(({ name }) => !IGNORED_ENTRY.test(name));
 }
 
 function createAmbiguityError(entries: ArchiveEntry[]): ImportFileError {

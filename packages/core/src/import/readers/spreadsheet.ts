@@ -39,8 +39,8 @@ function findHeaderIndex(records: readonly SourceRow[]): number | null {
   const bestIndex = knownCounts.indexOf(maxKnownCount);
   const hasNumbers = (index: number) => leadingRecords[index]?.cells.some(isNumeric);
   // A single known word can be a value, such as the category "Structure", or part of a title.
-  const isConvincing = maxKnownCount >= 2 || (maxKnownCount === 1 && maxFilledCount === 1);
-  if (isConvincing && (!hasNumbers(bestIndex) || maxKnownCount > 2)) return bestIndex;
+  const hasEnoughKnownHeaders = maxKnownCount >= 2 || (maxKnownCount === 1 && maxFilledCount === 1);
+  if (hasEnoughKnownHeaders && (!hasNumbers(bestIndex) || maxKnownCount > 2)) return bestIndex;
   const firstWideIndex = filledCounts.findIndex((count) => count * 2 > maxFilledCount);
   return hasNumbers(firstWideIndex) ? null : firstWideIndex;
 }

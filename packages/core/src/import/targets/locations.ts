@@ -1,5 +1,11 @@
-import type { z } from 'zod';
-import { fixtureInputSchema, locationInputSchema, trackInputSchema } from '../../layout/schema';
+import {
+  fixtureInputSchema,
+  locationInputSchema,
+  trackInputSchema,
+  type FixtureInput,
+  type LocationInput,
+  type TrackInput,
+} from '../../layout/schema';
 import { joinParts } from '../../text/joinParts';
 import { createNameKey } from '../../text/normalization';
 import type { CellReader } from '../cellReader';
@@ -8,10 +14,6 @@ import type { Choices } from '../values/keywords';
 import { TRACK_LENGTH_SPELLINGS } from '../values/units';
 import { NOTES_FIELD, type ImportField } from './field';
 import { readLength } from './readLength';
-
-type LocationInput = z.infer<typeof locationInputSchema>;
-type TrackInput = z.infer<typeof trackInputSchema>;
-type FixtureInput = z.infer<typeof fixtureInputSchema>;
 
 /** One row names a location and, optionally, one of its tracks and one of its fixtures. */
 export interface ImportedLocationRow {
