@@ -19,7 +19,7 @@ test('saves a stored backup to a directory', async () => {
   const { documentPicker } = await openRecoverySheet();
   documentPicker.saveToDirectory.mockResolvedValue('saved');
 
-  await pressButton(/^Backup from Jun 15, 2026/);
+  await pressButton(/^Jun 15, 2026/);
   await pressButton(/^Save to a folder/);
 
   expect(await screen.findByText('Saved to the folder.')).toBeOnTheScreen();
@@ -44,7 +44,7 @@ test('explains a copy that fails', async () => {
   const { documentPicker } = await openRecoverySheet();
   documentPicker.saveToDirectory.mockRejectedValue(new Error('ENOSPC'));
 
-  await pressButton(/^Backup from/);
+  await pressButton(/^Jun 15, 2026/);
   await pressButton(/^Save to a folder/);
 
   expect(await screen.findByText(/^Not saved\. This phone is out of storage/)).toBeOnTheScreen();

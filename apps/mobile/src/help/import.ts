@@ -38,7 +38,7 @@ export const IMPORT_HELP: HelpPages<ImportRoutes> = {
       },
       {
         heading: 'Line totals',
-        text: 'Turn on “Line total” when a price covers the whole row. Yardbook divides it by the quantity, so 4 for 20.00 becomes 5.00 each. Prices are never converted from another currency.',
+        text: 'Turn on “Line total” when a price covers the whole row. Yardbook divides it by the quantity, so 4 for 20.00 becomes 5.00 each. A price written like “$10 each” is never divided. Prices are never converted from another currency.',
       },
       {
         heading: 'No name or quantity column',

@@ -8,6 +8,7 @@ import { Button } from '../ui/Button';
 import { EmptyView } from '../ui/EmptyView';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScreenLayout } from '../ui/ScreenLayout';
+import { Column } from '../ui/Stack';
 import { FailureHelpButton } from './FailureHelpButton';
 import { SaveCopyButton, type CopyOutcome } from './SaveCopyButton';
 import { ThemeProvider } from './ThemeProvider';
@@ -39,8 +40,10 @@ export function FailureScreen({ title, error, onRetry }: FailureScreenProps) {
           title={error instanceof DatabaseVersionError ? 'Update Yardbook' : title}
           message={`${describeError(error)} ${KEEP_APP_ADVICE}`}
         >
-          <Button label="Try again" onPress={onRetry} />
-          <SaveCopyButton onOutcome={setCopyOutcome} />
+          <Column gap="sm">
+            <Button label="Try again" onPress={onRetry} />
+            <SaveCopyButton onOutcome={setCopyOutcome} />
+          </Column>
         </EmptyView>
       </ScreenLayout>
     </ThemeProvider>

@@ -2,6 +2,7 @@ import { archiveDatabaseFiles, listDatabaseFiles } from '@yardbook/core/backup/d
 import { BACKUP_MIME_TYPE, listStoredBackups } from '@yardbook/core/backup/storedBackups';
 import { getDefaultPreferences } from '@yardbook/core/preferences/schema';
 import { createFormatter } from '@yardbook/core/text/formatter';
+import { joinParts } from '@yardbook/core/text/joinParts';
 import type { Services } from '../services/types';
 import type { SheetAction } from '../ui/ActionSheet';
 
@@ -20,8 +21,8 @@ export async function listRecoverableFiles({
   const formatter = createFormatter(locale.languageTag, getDefaultPreferences(locale));
   const backups = (await listStoredBackups(files)).map(
     ({ path, createdAt, byteCount }): RecoverableFile => ({
-      label: `Backup from ${formatter.formatTimestamp(createdAt)}`,
-      detail: formatter.formatFileSize(byteCount),
+      label: formatter.formatTimestamp(createdAt),
+      detail: joinParts(['Backup', formatter.formatFileSize(byteCount)]),
       icon: 'archive-outline',
       mimeType: BACKUP_MIME_TYPE,
       prepareFile: () => Promise.resolve(path),
