@@ -26,9 +26,9 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
     <BottomSheet {...sheetProps} onDismissed={onDismissed}>
       <ScrollView contentContainerStyle={styles.content}>
         <ListGroup>
-          {actions.map(({ label, onPress, ...itemProps }) => (
+          {actions.map(({ label, onPress, ...itemProps }, index) => (
             <ListItem
-              key={label}
+              key={index}
               {...itemProps}
               title={label}
               trailing={null}
