@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import {
-  BACKUP_SIZE_PATTERN,
   clickButton,
   confirmErase,
   confirmRestore,
@@ -15,7 +14,7 @@ import type { Scene } from './scenes';
 async function openBackupActions(page: Page): Promise<void> {
   await openBackupScreen(page);
   await clickButton(page, 'Back up on this device');
-  await page.getByText(BACKUP_SIZE_PATTERN).click();
+  await clickButton(page, /^More actions for/);
   await page.getByText('Backup saved on this device').waitFor({ state: 'hidden' });
 }
 

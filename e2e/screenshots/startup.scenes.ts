@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { FaultName } from '../../dev/browser/faults';
+import { clickButton, openBackupScreen } from '../support/backup';
 import { injectFault } from '../support/faults';
 import type { Scene } from './scenes';
 
@@ -27,6 +28,18 @@ export const scenes: Scene[] = [
       await restartWithFault(page, 'sqlOpen', 'Your records couldn’t be opened');
       await page.getByRole('button', { name: 'Help for this screen' }).click();
       await page.getByRole('heading', { name: 'What to try' }).waitFor();
+    },
+  },
+  {
+    name: 'save-a-copy',
+    data: 'sample',
+    reachState: async (page) => {
+      await openBackupScreen(page);
+      await clickButton(page, 'Back up on this device');
+      await page.getByText('Backup saved on this device').waitFor();
+      await restartWithFault(page, 'sqlOpen', 'Your records couldn’t be opened');
+      await clickButton(page, 'Save a copy');
+      await page.getByText('Choose what to save').waitFor();
     },
   },
   {
