@@ -34,7 +34,6 @@ test('keeps a setting that was changed after a restore', async ({ page }) => {
   await openBackupScreen(page);
   await clickButton(page, 'Back up on this device');
   await page.getByText(BACKUP_SIZE_PATTERN).click();
-  await clickButton(page, 'Restore');
   await confirmRestore(page);
   await clickButton(page, 'OK');
   await clickButton(page, 'Back');

@@ -113,7 +113,6 @@ async function backUpAndErase(page: Page) {
 async function restoreBackup(page: Page) {
   await openBackupScreen(page);
   await page.getByText(BACKUP_SIZE_PATTERN).click();
-  await clickButton(page, 'Restore');
   await confirmRestore(page);
   await page.reload();
 

@@ -6,7 +6,7 @@ import {
   createAppWithCollection,
   openBackupScreen,
   openEraseScreen,
-  pressBackupAction,
+  openStoredBackup,
   readStoredData,
 } from '../backup/support';
 import { pressButton } from '../support/actions';
@@ -27,7 +27,7 @@ test('11. Backup and restore', async () => {
   expect(erasedData.files).toEqual({});
 
   await pressButton('Open Backup & Restore');
-  await pressBackupAction('Restore');
+  await openStoredBackup();
   await confirmRestore();
 
   await screen.findByText('Backup restored');

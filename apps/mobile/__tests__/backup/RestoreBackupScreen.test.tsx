@@ -10,7 +10,7 @@ import {
   confirmRestore,
   createAppWithCollection,
   openBackupScreen,
-  pressBackupAction,
+  openStoredBackup,
   readStoredData,
 } from './support';
 
@@ -83,7 +83,7 @@ test('undoes a restore from its safety copy', async () => {
   await confirmRestore();
   await pressButton('OK');
 
-  await pressBackupAction('Restore', /^Before a restore/);
+  await openStoredBackup(/^Before a restore/);
   await confirmRestore();
 
   await screen.findByText('Backup restored');

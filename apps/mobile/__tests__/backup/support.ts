@@ -23,9 +23,13 @@ export async function backUpOnDevice() {
   await screen.findByText(/^\d+ KB$/);
 }
 
-/** Chooses an action for the stored backup whose detail line matches `detail`. */
-export async function pressBackupAction(actionName: string, detail = /^\d+ KB$/) {
-  await pressText(detail);
+/** Opens the summary of the stored backup whose detail line matches `detail`. */
+export function openStoredBackup(detail = /^\d+ KB$/) {
+  return pressText(detail);
+}
+
+export async function pressBackupAction(actionName: string) {
+  await pressButton(/^More actions for/);
   await pressButton(actionName);
 }
 

@@ -16,7 +16,7 @@ export const BACKUP_HELP: HelpPages<BackupRoutes> = {
       },
       {
         heading: 'Your saved backups',
-        text: 'Tap one to restore it, share it, save it to a folder or delete it. Yardbook never deletes a backup by itself.',
+        text: 'Tap one to see what it holds and restore it. Tap ⋯ beside it to share it, save it to a folder or delete it. Yardbook never deletes a backup by itself.',
       },
       {
         heading: 'A missing or damaged photo',

@@ -66,7 +66,7 @@ export function StoredBackupItem({ backup, destinations, onRestore }: StoredBack
             title={title}
             detail={joinParts([KIND_LABELS[kind], formatFileSize(byteCount)])}
             trailing={null}
-            onPress={openSheet}
+            onPress={() => onRestore(path)}
           />
         </Fill>
         <RoundButton
