@@ -67,5 +67,5 @@ const useStyles = createStylesHook((colors) => ({
   tie: { width: 9, height: 4, backgroundColor: colors.outline },
   title: { marginTop: spacing.md, textAlign: 'center' },
   message: { maxWidth: 340, textAlign: 'center' },
-  actions: { minWidth: 220, gap: spacing.xs, marginTop: spacing.md },
+  actions: { minWidth: 220, gap: spacing.sm, marginTop: spacing.md },
 }));
