@@ -8,12 +8,11 @@ import { DeleteMenu } from '../../forms/DeleteMenu';
 import { EditorLoader } from '../../forms/EditorLoader';
 import { FormChoiceField } from '../../forms/FormChoiceField';
 import { FormTextField } from '../../forms/FormTextField';
-import { SaveFooter } from '../../forms/SaveFooter';
+import { RecordFooter } from '../../forms/RecordFooter';
 import { useRecordEditor } from '../../forms/useRecordEditor';
 import type { RouteProps } from '../../navigation/screenMap';
 import { createOptions } from '../../ui/options';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { useShowToast } from '../../ui/Toast';
 import type { LayoutRoutes } from './routes';
 
 type Params = LayoutRoutes['FixtureEditor'];
@@ -34,24 +33,14 @@ async function getFixtureEditorData(database: Database, { locationId, kind, id }
 
 function FixtureEditor({ params, data }: { params: Params; data: FixtureEditorData }) {
   const { locationId, id } = params;
-  const showToast = useShowToast();
-  const { form, isSaving, submitForm, leaveEditor, resetEditor, resetCount } = useRecordEditor({
+  const editor = useRecordEditor({
     schema: fixtureInputSchema,
     initialValues: data.initialValues,
     saveValues: (context, values) => saveFixture(context, values, { locationId, id }),
   });
+  const { form, leaveEditor, resetCount } = editor;
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
-
-  function closeAfterSave({ name }: FixtureInput) {
-    showToast(`${name} saved`);
-    leaveEditor();
-  }
-
-  function startNextEntry({ name }: FixtureInput) {
-    showToast(`${name} saved`);
-    resetEditor({ kind, name: '', notes: null });
-  }
 
   return (
     <Screen
@@ -84,10 +73,11 @@ function FixtureEditor({ params, data }: { params: Params; data: FixtureEditorDa
         />
         <FormTextField control={control} name="notes" label="Notes" multiline />
       </ScrollContent>
-      <SaveFooter
-        isSaving={isSaving}
-        onSave={() => submitForm(closeAfterSave)}
-        onSaveAndAddAnother={id ? undefined : () => submitForm(startNextEntry)}
+      <RecordFooter
+        editor={editor}
+        isNew={!id}
+        formatName={(fixture) => fixture.name}
+        createNextEntry={() => ({ kind, name: '', notes: null })}
       />
     </Screen>
   );
