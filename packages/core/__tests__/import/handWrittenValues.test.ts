@@ -1,6 +1,9 @@
 import { readRows } from './support';
 
-async function readRow(target: 'inventory' | 'cars' | 'locomotives', cells: Record<string, string>) {
+async function readRow(
+  target: 'inventory' | 'cars' | 'locomotives',
+  cells: Record<string, string>,
+) {
   const requiredCells = {
     inventory: { Name: 'Depot' },
     cars: { 'Reporting mark': 'ATSF', 'Car number': '1' },
