@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { locateText } from './support/actions';
 import {
   BACKUP_SIZE_PATTERN,
   clickButton,
@@ -25,7 +26,7 @@ test('restores a saved file, with its photos, after everything is erased', async
   await confirmRestore(page);
 
   await openPreview(page);
-  await expect(page.getByText('BN 2085')).toBeVisible();
+  await expect(locateText(page, 'BN 2085')).toBeVisible();
   await expect(page.locator('img[src*="photos/"]').first()).not.toHaveJSProperty('naturalWidth', 0);
 });
 
@@ -33,7 +34,7 @@ test('keeps a setting that was changed after a restore', async ({ page }) => {
   await openPreview(page, 'sample');
   await openBackupScreen(page);
   await clickButton(page, 'Back up on this device');
-  await page.getByText(BACKUP_SIZE_PATTERN).click();
+  await locateText(page, BACKUP_SIZE_PATTERN).click();
   await confirmRestore(page);
   await clickButton(page, 'OK');
   await clickButton(page, 'Back');
@@ -57,6 +58,6 @@ test('keeps no backup after Cancel', async ({ page }) => {
   await clearFault(page, 'fileWrite');
 
   await expect(page.getByRole('progressbar')).toBeHidden();
-  await expect(page.getByText('No backup yet').last()).toBeVisible();
-  await expect(page.getByText(BACKUP_SIZE_PATTERN)).toHaveCount(0);
+  await expect(locateText(page, 'No backup yet').last()).toBeVisible();
+  await expect(locateText(page, BACKUP_SIZE_PATTERN)).toHaveCount(0);
 });

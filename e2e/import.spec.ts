@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { clickButton, fillField } from './support/actions';
+import { clickButton, fillField, locateText } from './support/actions';
 import { clearFault, injectFault } from './support/faults';
 import { chooseImportFile, createItemsZip, openMoreItem } from './support/importFiles';
 import { expect, openPreview, test } from './support/test';
@@ -9,15 +9,15 @@ test('imports a ZIP after its errors are fixed, and shows its photos', async ({ 
   await chooseImportFile(page, 'my-trains.zip', await createItemsZip());
   await clickButton(page, 'Review rows');
 
-  await page.getByText('Cinders, black', { exact: true }).click();
+  await locateText(page, 'Cinders, black', { exact: true }).click();
   await fillField(page, 'Quantity', '3');
   await clickButton(page, 'Use these values');
   await clickButton(page, 'Leave it out');
   await clickButton(page, 'Import 6 items');
   await clickButton(page, 'See inventory');
 
-  await expect(page.getByText('Cinders, black')).toBeVisible();
-  await expect(page.getByText('Coaling tower')).toBeHidden();
+  await expect(locateText(page, 'Cinders, black')).toBeVisible();
+  await expect(locateText(page, 'Coaling tower')).toBeHidden();
   await expect
     .poll(() =>
       page.evaluate(
@@ -37,11 +37,11 @@ test('records nothing when the commit is cancelled', async ({ page }) => {
   await clickButton(page, 'Import 5 items');
   await clickButton(page, 'Cancel');
   await clearFault(page, 'imageDecode');
-  await expect(page.getByText('Canceling…')).toBeHidden();
+  await expect(locateText(page, 'Canceling…')).toBeHidden();
 
   await page.reload();
   await openMoreItem(page, 'Import');
-  await expect(page.getByText('No imports yet')).toBeVisible();
+  await expect(locateText(page, 'No imports yet')).toBeVisible();
 });
 
 test('reads a Windows-1252 DecoderPro roster', async ({ page }) => {
@@ -52,7 +52,7 @@ test('reads a Windows-1252 DecoderPro roster', async ({ page }) => {
   await chooseImportFile(page, 'roster.xml', Buffer.from(xml, 'latin1'));
   await clickButton(page, 'Review rows');
 
-  await expect(page.getByText('ÖBB 2016')).toBeVisible();
+  await expect(locateText(page, 'ÖBB 2016')).toBeVisible();
 });
 
 test('recognizes every row of its own ZIP export', async ({ page }) => {

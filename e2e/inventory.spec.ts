@@ -1,4 +1,4 @@
-import { clickButton, fillField, openTab } from './support/actions';
+import { clickButton, fillField, locateText, openTab } from './support/actions';
 import { expect, openPreview, test } from './support/test';
 
 test('finds an item by its new category after a reload', async ({ page }) => {
@@ -14,13 +14,13 @@ test('finds an item by its new category after a reload', async ({ page }) => {
   await clickButton(page, 'Save category');
   await page.getByRole('button', { name: 'Category: Couplers' }).waitFor();
   await clickButton(page, 'Save');
-  await page.getByText('No. 148 saved').waitFor();
+  await locateText(page, 'No. 148 saved').waitFor();
 
   await page.reload();
   await openTab(page, 'Inventory');
   await page.getByRole('searchbox', { name: /category/ }).fill('couplers');
 
-  await expect(page.getByText('1 of 1 item')).toBeVisible();
+  await expect(locateText(page, '1 of 1 item')).toBeVisible();
   await expect(page.getByTestId('item-row')).toContainText('No. 148Qty 2$9.50');
 });
 

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { MAX_TEXT_LENGTH } from '@yardbook/core/limits';
-import { clickButton, fillField, openTab } from './support/actions';
+import { clickButton, fillField, locateText, openTab } from './support/actions';
 import { openJob, openJobOrder } from './support/jobs';
 import { expect, openPreview, test } from './support/test';
 
@@ -25,12 +25,12 @@ test('a dragged job keeps its new position after a reload', async ({ page }) => 
   const expectedOrder = [/Yard Switcher/, /Mill Creek Turn/, /Coal Drag/];
   const rows = page.getByRole('button', { name: /^(Mill Creek Turn|Coal Drag|Yard Switcher)/ });
   await openJobOrder(page);
-  await page.getByText(/^Hold a job/).waitFor();
+  await locateText(page, /^Hold a job/).waitFor();
 
   await dragWithLongPress(page, rows.nth(2), rows.nth(0));
   await expect(rows).toHaveText(expectedOrder);
   await clickButton(page, 'Back');
-  await page.getByText('3 of 6 steps').waitFor();
+  await locateText(page, '3 of 6 steps').waitFor();
   await page.reload();
   await openTab(page, 'Jobs');
 
@@ -82,7 +82,7 @@ test('a dragged step is saved in its new position', async ({ page }) => {
   );
   await expect(firstStep).toHaveValue('Shove westbound cars to Track 5');
   await clickButton(page, 'Save');
-  await page.getByText('Yard Switcher saved').waitFor();
+  await locateText(page, 'Yard Switcher saved').waitFor();
   await openJob(page, 'Yard Switcher');
 
   await expect(firstStep).toHaveValue('Shove westbound cars to Track 5');
@@ -122,7 +122,7 @@ test('a completed step survives a reload', async ({ page }) => {
 
   await step.click();
   await clickButton(page, 'Back');
-  await page.getByText('4 of 6 steps', { exact: true }).waitFor();
+  await locateText(page, '4 of 6 steps', { exact: true }).waitFor();
   await page.reload();
   await openJob(page, 'Mill Creek Turn');
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buffer } from 'node:stream/consumers';
 import { readPdfPages } from '../dev/node/pdfText';
-import { clickButton, fillField, openTab } from './support/actions';
+import { clickButton, fillField, locateText, openTab } from './support/actions';
 import {
   BACKUP_SIZE_PATTERN,
   confirmRestore,
@@ -47,7 +47,7 @@ async function buildLayout(page: Page) {
   await addLocation(page, 'Elkins', 'Yard lead', 4);
   await addLocation(page, 'Thomas', 'Mine spur', 1);
 
-  await expect(page.getByText('5 turnouts in all')).toBeVisible();
+  await expect(locateText(page, '5 turnouts in all')).toBeVisible();
 }
 
 async function startNewJob(page: Page) {
@@ -66,7 +66,7 @@ async function startNewJob(page: Page) {
   }
   await clickButton(page, 'Start session');
 
-  await expect(page.getByText('0 of 2 steps done')).toBeVisible();
+  await expect(locateText(page, '0 of 2 steps done')).toBeVisible();
 }
 
 async function printJobSheet(page: Page) {
@@ -101,24 +101,24 @@ async function listItemForSale(page: Page) {
 async function backUpAndErase(page: Page) {
   await openBackupScreen(page);
   await clickButton(page, 'Back up on this device');
-  await page.getByText(BACKUP_SIZE_PATTERN).waitFor();
+  await locateText(page, BACKUP_SIZE_PATTERN).waitFor();
   await clickButton(page, 'Back');
   await eraseAllData(page);
   await page.reload();
   await openTab(page, 'Jobs');
 
-  await expect(page.getByText('Plan your first job')).toBeVisible();
+  await expect(locateText(page, 'Plan your first job')).toBeVisible();
 }
 
 async function restoreBackup(page: Page) {
   await openBackupScreen(page);
-  await page.getByText(BACKUP_SIZE_PATTERN).click();
+  await locateText(page, BACKUP_SIZE_PATTERN).click();
   await confirmRestore(page);
   await page.reload();
 
   await expect(page.getByRole('button', { name: /WM 0042.*GP9/ })).toBeVisible();
   await openTab(page, 'Layout');
-  await expect(page.getByText('5 turnouts in all')).toBeVisible();
+  await expect(locateText(page, '5 turnouts in all')).toBeVisible();
   await openTab(page, 'Jobs');
   await expect(page.getByRole('button', { name: /Coal Turn.*Done.*WM 7471/ })).toBeVisible();
   await openTab(page, 'Inventory');

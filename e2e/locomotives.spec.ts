@@ -1,12 +1,12 @@
 import { MAX_TEXT_LENGTH } from '@yardbook/core/limits';
-import { clickButton, fillField, openTab } from './support/actions';
+import { clickButton, fillField, locateText, openTab } from './support/actions';
 import { expect, openPreview, test } from './support/test';
 
 test('a function label above the length limit takes the focus when Save fails', async ({
   page,
 }) => {
   await openPreview(page, 'sample');
-  await page.getByText('BN 2085').click();
+  await locateText(page, 'BN 2085').click();
   await openTab(page, 'Functions');
   await fillField(page, 'F20 label', 'x'.repeat(MAX_TEXT_LENGTH + 1));
   await openTab(page, 'Basic A');

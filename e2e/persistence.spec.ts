@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, fillField, openTab } from './support/actions';
+import { clickButton, fillField, locateText, openTab } from './support/actions';
 import { chooseOption } from './support/jobs';
 import { expect, openPreview, test } from './support/test';
 
@@ -7,7 +7,7 @@ async function addRecord(page: Page, buttonName: string, fieldValues: Record<str
   await clickButton(page, buttonName);
   for (const [name, text] of Object.entries(fieldValues)) await fillField(page, name, text);
   await clickButton(page, 'Save');
-  await page.getByText(`${Object.values(fieldValues)[0] ?? ''} saved`).waitFor();
+  await locateText(page, `${Object.values(fieldValues)[0] ?? ''} saved`).waitFor();
 }
 
 async function addLocation(page: Page, name: string) {

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import { readCornerColors } from '../dev/data/quadrantImage';
 import { waitForRendering } from './screenshots/scenes';
-import { clickButton, fillField, openTab } from './support/actions';
+import { clickButton, fillField, locateText, openLocomotive, openTab } from './support/actions';
 import {
   chooseQuadrantPhotos,
   dragStraightenSlider,
@@ -93,7 +93,7 @@ test('rotate right turns the roster thumbnail clockwise once', async ({ page }) 
   await saveEdit(page);
   await clickButton(page, 'Back');
   await clickButton(page, 'Save');
-  await page.getByText('SP 4449 saved').waitFor();
+  await locateText(page, 'SP 4449 saved').waitFor();
   await page.reload();
 
   // A screenshot also catches a rotation applied a second time for display.
@@ -191,7 +191,7 @@ test('holding and dragging a photo to the front makes it the cover', async ({ pa
 
 test('a draft survives a restart while the camera is open', async ({ page }) => {
   await openPreview(page, 'sample');
-  await page.getByText('SP 4449').click();
+  await openLocomotive(page, 'SP 4449');
   await fillField(page, 'Model', 'GS-5');
   await openTab(page, 'Photos');
   const fileChooser = page.waitForEvent('filechooser');

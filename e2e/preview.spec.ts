@@ -1,10 +1,11 @@
+import { locateText } from './support/actions';
 import { clearFault, injectFault } from './support/faults';
 import { expect, openPreview, test } from './support/test';
 
 test('starts empty', async ({ page }) => {
   await openPreview(page);
 
-  await expect(page.getByText('Add your first locomotive')).toBeVisible();
+  await expect(locateText(page, 'Add your first locomotive')).toBeVisible();
 });
 
 test('shows stored photos after a reload', async ({ page }) => {
@@ -21,7 +22,7 @@ test('loads no data set into a database that has records', async ({ page }) => {
 
   await openPreview(page, 'usual');
 
-  await expect(page.getByText('10 locomotives · 7 available')).toBeVisible();
+  await expect(locateText(page, '10 locomotives · 7 available')).toBeVisible();
 });
 
 test('keeps the records when the database opens only on the second try', async ({ page }) => {
@@ -34,5 +35,5 @@ test('keeps the records when the database opens only on the second try', async (
   await clearFault(page, 'sqlOpen');
   await retryButton.click();
 
-  await expect(page.getByText('BN 2085')).toBeVisible();
+  await expect(locateText(page, 'BN 2085')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { locateText } from './support/actions';
 import { addAndOpenPdf } from './support/references';
 import { expect, openPreview, test } from './support/test';
 
@@ -6,18 +7,18 @@ test.beforeEach(({ page }) => openPreview(page, 'empty'));
 test('shows an added PDF with its page count', async ({ page }) => {
   await addAndOpenPdf(page, 'valid');
 
-  await expect(page.getByText('14 AWG')).toBeVisible();
-  await expect(page.getByText('Page 1 of 1')).toBeVisible();
+  await expect(locateText(page, '14 AWG')).toBeVisible();
+  await expect(locateText(page, 'Page 1 of 1')).toBeVisible();
 });
 
 test('reports a truncated PDF as damaged', async ({ page }) => {
   await addAndOpenPdf(page, 'truncated');
 
-  await expect(page.getByText('File is missing or damaged')).toBeVisible();
+  await expect(locateText(page, 'File is missing or damaged')).toBeVisible();
 });
 
 test('reports an encrypted PDF as needing a password', async ({ page }) => {
   await addAndOpenPdf(page, 'passwordProtected');
 
-  await expect(page.getByText('This PDF needs a password')).toBeVisible();
+  await expect(locateText(page, 'This PDF needs a password')).toBeVisible();
 });

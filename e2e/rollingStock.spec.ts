@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { locateText } from './support/actions';
 import {
   dragColumnEdge,
   getHeadingBox,
@@ -23,21 +24,21 @@ test('keeps the headings fixed while the rows scroll', async ({ page }) => {
 
   await scrollCarTable(page, 0, 2000);
 
-  await expect(page.getByText('UP 5480')).toBeInViewport();
-  await expect(page.getByText('ATSF 49212')).not.toBeInViewport();
+  await expect(locateText(page, 'UP 5480')).toBeInViewport();
+  await expect(locateText(page, 'ATSF 49212')).not.toBeInViewport();
   expect(await getHeadingBox(page, 'Type')).toEqual(expectedBox);
 });
 
 test('keeps the first column pinned while the others scroll', async ({ page }) => {
   await openPreview(page, 'sample');
   await openCarTable(page);
-  const pinnedCell = page.getByText('ATSF 49212');
+  const pinnedCell = locateText(page, 'ATSF 49212');
   const expectedBox = await pinnedCell.boundingBox();
 
   await scrollCarTable(page, 2000, 0);
 
   await expect(locateHeading(page, 'Storage')).toBeInViewport({ ratio: 0.9 });
-  await expect(page.getByText('Train room').first()).toBeInViewport();
+  await expect(locateText(page, 'Train room').first()).toBeInViewport();
   await expect.poll(() => pinnedCell.boundingBox()).toEqual(expectedBox);
   expect((await getHeadingBox(page, 'Car')).x).toBe(0);
 });
@@ -93,7 +94,11 @@ test('mounts a bounded number of rows while later pages load', async ({ page }) 
   await expect(async () => {
     await scrollCarTable(page, 0, 3000);
     // Marks from C on follow more than three pages of cars.
-    await expect(page.getByText(/^[C-Z][A-Z&]+ \d+$/).first()).toBeVisible({ timeout: 500 });
+    await expect(
+      locateRows(page)
+        .getByText(/^[C-Z][A-Z&]+ \d+$/)
+        .first(),
+    ).toBeVisible({ timeout: 500 });
   }).toPass();
 
   expect(await locateRows(page).count()).toBeLessThan(50);

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { locateText } from '../support/actions';
 import {
   clickButton,
   confirmErase,
@@ -15,13 +16,13 @@ async function openBackupActions(page: Page): Promise<void> {
   await openBackupScreen(page);
   await clickButton(page, 'Back up on this device');
   await clickButton(page, /^More actions for/);
-  await page.getByText('Backup saved on this device').waitFor({ state: 'hidden' });
+  await locateText(page, 'Backup saved on this device').waitFor({ state: 'hidden' });
 }
 
 async function openRestoreSummary(page: Page): Promise<void> {
   await openBackupActions(page);
   await clickButton(page, 'Restore');
-  await page.getByText('Backup made').waitFor();
+  await locateText(page, 'Backup made').waitFor();
 }
 
 /** Runs in the page. */
@@ -38,7 +39,7 @@ export const scenes: Scene[] = [
     data: 'sample',
     async reachState(page) {
       await page.getByRole('tab', { name: 'More' }).click();
-      await page.getByText('You haven’t backed up yet.').waitFor();
+      await locateText(page, 'You haven’t backed up yet.').waitFor();
     },
   },
   {
@@ -47,7 +48,7 @@ export const scenes: Scene[] = [
     async reachState(page) {
       await openBackupScreen(page);
       await clickButton(page, 'Choose location');
-      await page.getByText('Send it with another app').waitFor();
+      await locateText(page, 'Send it with another app').waitFor();
     },
   },
   {
@@ -67,7 +68,7 @@ export const scenes: Scene[] = [
       await openBackupScreen(page);
       await page.evaluate(deleteOnePdf);
       await clickButton(page, 'Back up on this device');
-      await page.getByText(/already missing/).waitFor();
+      await locateText(page, /already missing/).waitFor();
     },
   },
   {
@@ -88,7 +89,7 @@ export const scenes: Scene[] = [
     async reachState(page) {
       await openRestoreSummary(page);
       await clickButton(page, 'Restore this backup');
-      await page.getByText(/^Restore the backup from/).waitFor();
+      await locateText(page, /^Restore the backup from/).waitFor();
     },
   },
   {
@@ -99,7 +100,7 @@ export const scenes: Scene[] = [
       await openRestoreSummary(page);
       await confirmRestore(page);
       await clickButton(page, 'OK');
-      await page.getByText(/^Before a restore/).waitFor();
+      await locateText(page, /^Before a restore/).waitFor();
     },
   },
   {
@@ -108,7 +109,7 @@ export const scenes: Scene[] = [
     async reachState(page) {
       await openBackupScreen(page);
       await pickBackupFile(page, Buffer.from('Name,Quantity'));
-      await page.getByText(/isn’t a Yardbook backup/).waitFor();
+      await locateText(page, /isn’t a Yardbook backup/).waitFor();
     },
   },
   {
@@ -126,7 +127,7 @@ export const scenes: Scene[] = [
       await openEraseScreen(page);
       await injectFault(page, 'storageFull');
       await confirmErase(page);
-      await page.getByText('The safety copy couldn’t be saved').waitFor();
+      await locateText(page, 'The safety copy couldn’t be saved').waitFor();
     },
   },
   { name: 'erased', data: 'sample', reachState: eraseAllData },

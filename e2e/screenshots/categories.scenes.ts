@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, fillField, openTab } from '../support/actions';
+import { clickButton, fillField, locateText, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { createScene } from './createScene';
 import type { Scene } from './scenes';
@@ -19,7 +19,7 @@ export const scenes: Scene[] = [
   createScene('list', 'sample', 'Couplers', openCategories),
   createScene('error', 'sample', 'Try again', async (page) => {
     await openTab(page, 'More');
-    await page.getByText('5 open').waitFor();
+    await locateText(page, '5 open').waitFor();
     await injectFault(page, 'sqlRead');
     await openCategories(page);
   }),

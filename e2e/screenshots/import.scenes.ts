@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton } from '../support/actions';
+import { clickButton, locateText } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { chooseImportFile, createItemsZip, openMoreItem } from '../support/importFiles';
 import { createScene, createScrolledScene } from './createScene';
@@ -76,7 +76,7 @@ export const scenes: Scene[] = [
   }),
   createScene('fix-row', 'empty', 'Import without the missing photos', async (page) => {
     await openReview(page);
-    await page.getByText('Coaling tower', { exact: true }).click();
+    await locateText(page, 'Coaling tower', { exact: true }).click();
   }),
   createScene('progress', 'empty', 'Keep Yardbook open', async (page) => {
     await openReview(page);

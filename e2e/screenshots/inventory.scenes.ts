@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, fillField, openTab } from '../support/actions';
+import { clickButton, fillField, locateText, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
@@ -10,7 +10,7 @@ const openInventory = (page: Page) => openTab(page, 'Inventory');
 
 async function openEditor(page: Page) {
   await openInventory(page);
-  await page.getByText('Grain elevator kit').click();
+  await locateText(page, 'Grain elevator kit').click();
 }
 
 async function startNewItem(page: Page) {
@@ -23,7 +23,7 @@ export const scenes: Scene[] = [
   createScene('list', 'sample', 'Total value', openInventory),
   createScene('needs-reorder', 'sample', '2 of 12 items', async (page) => {
     await openInventory(page);
-    await page.getByText('To reorder').click();
+    await locateText(page, 'To reorder').click();
   }),
   createScene('category-filter', 'sample', 'All categories', async (page) => {
     await openInventory(page);
@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
   }),
   createScene('error', 'sample', 'Try again', async (page) => {
     await openInventory(page);
-    await page.getByText('Grain elevator kit').waitFor();
+    await locateText(page, 'Grain elevator kit').waitFor();
     await injectFault(page, 'sqlRead');
     await page.getByRole('checkbox', { name: 'For sale' }).click();
   }),
@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
   }),
   createScene('copied-car', 'sample', 'Reporting mark', async (page) => {
     await openInventory(page);
-    await page.getByText('40 ft boxcar kit').click();
+    await locateText(page, '40 ft boxcar kit').click();
     await clickButton(page, 'Copy to roster');
     await clickButton(page, 'Rolling stock');
   }),

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, fillField, openTab } from '../support/actions';
+import { clickButton, fillField, locateText, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { openJob, openJobOrder } from '../support/jobs';
 import { createScene, createScrolledScene } from './createScene';
@@ -19,7 +19,7 @@ async function openNewJob(page: Page) {
 
 async function openSessionMenu(page: Page) {
   await openJob(page, 'Mill Creek Turn');
-  await page.getByText(/steps done/).waitFor();
+  await locateText(page, /steps done/).waitFor();
   await clickButton(page, 'More actions');
 }
 
@@ -47,8 +47,9 @@ const listScenes = [
     await page.getByRole('searchbox', { name: 'Job or location' }).fill('zzz');
   }),
   createScene('error', 'sample', 'Try again', async (page) => {
-    await page.getByText('BN 2085').waitFor();
     await injectFault(page, 'sqlRead');
+    // The tab is preloaded, so the fault must be in effect from the launch.
+    await page.reload();
     await openJobs(page);
   }),
   createScene('reset-all', 'sample', 'Reset 1 Done job?', async (page) => {

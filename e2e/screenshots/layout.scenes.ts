@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, fillField, openTab } from '../support/actions';
+import { clickButton, fillField, locateText, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
@@ -43,7 +43,7 @@ export const scenes: Scene[] = [
   createScene('table', 'sample', /turnouts in all/, openLayout),
   createScene('table-scrolled', 'usual', /turnouts in all/, async (page) => {
     await openLayout(page);
-    await page.getByText(/turnouts in all/).hover();
+    await locateText(page, /turnouts in all/).hover();
     await page.mouse.wheel(0, 500);
   }),
   createScene('long-name', 'empty', /turnouts in all/, async (page) => {
@@ -51,8 +51,9 @@ export const scenes: Scene[] = [
     await clickButton(page, 'Back');
   }),
   createScene('error', 'sample', 'Try again', async (page) => {
-    await page.getByText('BN 2085').waitFor();
     await injectFault(page, 'sqlRead');
+    // The tab is preloaded, so the fault must be in effect from the launch.
+    await page.reload();
     await openLayout(page);
   }),
   createScene('editor', 'sample', 'Gauge', openEditor),

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, fillField } from '../support/actions';
+import { clickButton, fillField, locateText } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { createScene } from './createScene';
 import type { Scene } from './scenes';
@@ -7,7 +7,7 @@ import type { Scene } from './scenes';
 const LONG_NAME = 'Chicago, Milwaukee, St. Paul and Pacific Railroad, Rocky Mountain Division Line';
 
 async function openEditor(page: Page, tabName = 'Basic A') {
-  await page.getByText('BN 2085').click();
+  await locateText(page, 'BN 2085').click();
   await page.getByRole('tab', { name: tabName }).click();
 }
 
@@ -18,7 +18,7 @@ export const scenes: Scene[] = [
     page.getByRole('searchbox').fill('zzz'),
   ),
   createScene('error', 'sample', 'Try again', async (page) => {
-    await page.getByText('BN 2085').waitFor();
+    await locateText(page, 'BN 2085').waitFor();
     await injectFault(page, 'sqlRead');
     await page.getByRole('radio', { name: 'Stored' }).click();
   }),
@@ -35,9 +35,9 @@ export const scenes: Scene[] = [
     await clickButton(page, 'Save');
   }),
   createScene('editor-error', 'sample', 'Try again', async (page) => {
-    await page.getByText('BN 2085').waitFor();
+    await locateText(page, 'BN 2085').waitFor();
     await injectFault(page, 'sqlRead');
-    await page.getByText('BN 2085').click();
+    await locateText(page, 'BN 2085').click();
   }),
   createScene('basic-a', 'sample', 'Horsepower', openEditor),
   createScene('basic-b', 'sample', 'Coupler height OK', (page) => openEditor(page, 'Basic B')),

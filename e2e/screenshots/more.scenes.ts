@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { openTab } from '../support/actions';
+import { locateText, openTab } from '../support/actions';
 import type { Scene } from './scenes';
 
 async function openMore(page: Page) {
   await openTab(page, 'More');
-  await page.getByText('Workbench').waitFor();
+  await locateText(page, 'Workbench').waitFor();
 }
 
 async function searchHelp(page: Page, search: string) {
@@ -23,7 +23,7 @@ export const scenes: Scene[] = [
     data: 'empty',
     async reachState(page) {
       await page.getByRole('button', { name: 'Help for this screen' }).click();
-      await page.getByText('All help topics').waitFor();
+      await locateText(page, 'All help topics').waitFor();
     },
   },
 ];

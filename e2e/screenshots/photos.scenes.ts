@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton } from '../support/actions';
+import { clickButton, locateText } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { chooseFiles, deleteStoredDirectory } from '../support/files';
 import {
@@ -19,7 +19,7 @@ async function openViewer(page: Page) {
 }
 
 async function deletePhotoFiles(page: Page) {
-  await page.getByText('BN 2085').waitFor();
+  await locateText(page, 'BN 2085').waitFor();
   await deleteStoredDirectory(page, 'photos');
   await page.reload();
 }

@@ -1,4 +1,4 @@
-import { clickButton, fillField } from '../support/actions';
+import { clickButton, fillField, locateText } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { deleteStoredDirectory } from '../support/files';
 import { addAndOpenPdf, choosePdf, openReferences } from '../support/references';
@@ -18,8 +18,8 @@ export const scenes: Scene[] = [
     await fillField(page, 'Web address', 'example.com/clinics/sound-decoder-installation');
     await page.getByRole('radio', { name: 'Other' }).click();
     await clickButton(page, 'Save');
-    await page.getByText(`${LONG_TITLE} saved`).waitFor();
-    await page.getByText(`${LONG_TITLE} saved`).waitFor({ state: 'hidden' });
+    await locateText(page, `${LONG_TITLE} saved`).waitFor();
+    await locateText(page, `${LONG_TITLE} saved`).waitFor({ state: 'hidden' });
   }),
   createScene('no-matches', 'sample', 'Clear filters', async (page) => {
     await openReferences(page);
@@ -27,7 +27,7 @@ export const scenes: Scene[] = [
   }),
   createScene('error', 'sample', 'Try again', async (page) => {
     await openReferences(page);
-    await page.getByText(PDF_TITLE).waitFor();
+    await locateText(page, PDF_TITLE).waitFor();
     await injectFault(page, 'sqlRead');
     await page.getByRole('radio', { name: 'Wiring' }).click();
   }),
@@ -47,12 +47,12 @@ export const scenes: Scene[] = [
   }),
   createScene('pdf', 'sample', 'Page 1 of 3', async (page) => {
     await openReferences(page);
-    await page.getByText(PDF_TITLE).click();
+    await locateText(page, PDF_TITLE).click();
   }),
   createScene('pdf-missing', 'sample', 'File is missing or damaged', async (page) => {
     await openReferences(page);
     await deleteStoredDirectory(page, 'pdfs');
-    await page.getByText(PDF_TITLE).click();
+    await locateText(page, PDF_TITLE).click();
   }),
   createScene('pdf-password', 'empty', 'This PDF needs a password', (page) =>
     addAndOpenPdf(page, 'passwordProtected'),

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
-import { openTab } from '../support/actions';
+import { locateText, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
 import type { Scene } from './scenes';
 
 async function openReports(page: Page) {
   await openTab(page, 'More');
   await page.getByRole('button', { name: 'Reports' }).click();
-  await page.getByText('Locomotive roster').waitFor();
+  await locateText(page, 'Locomotive roster').waitFor();
 }
 
 async function openOptions(page: Page, title: string) {
@@ -17,7 +17,7 @@ async function openOptions(page: Page, title: string) {
 
 async function requestPreview(page: Page, expectedText: string | RegExp) {
   await page.getByRole('button', { name: 'Preview' }).click();
-  await page.getByText(expectedText).first().waitFor({ timeout: 90_000 });
+  await locateText(page, expectedText).first().waitFor({ timeout: 90_000 });
 }
 
 /** The PDF's own footer is in the text layer, which appears after the page is drawn. */
@@ -69,7 +69,7 @@ export const scenes: Scene[] = [
     data: 'sample',
     async reachState(page) {
       await openTab(page, 'Jobs');
-      await page.getByText('Coal Drag').click();
+      await locateText(page, 'Coal Drag').click();
       await page.getByRole('button', { name: 'Print job sheet' }).click();
       await waitForPdf(page);
     },
@@ -143,7 +143,7 @@ export const scenes: Scene[] = [
       await openPdf(page);
       await injectFault(page, 'sharingUnavailable');
       await page.getByRole('button', { name: 'Share PDF' }).click();
-      await page.getByText('Sharing isn’t available').waitFor();
+      await locateText(page, 'Sharing isn’t available').waitFor();
     },
   },
 ];

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, fillField, openTab } from '../support/actions';
+import { clickButton, fillField, locateText, openTab } from '../support/actions';
 import { dragColumnEdge, openCarTable, scrollCarTable } from '../support/carTable';
 import { injectFault } from '../support/faults';
 import { createScene, createScrolledScene } from './createScene';
@@ -9,7 +9,7 @@ const LONG_NAME = 'Chicago, Milwaukee, St. Paul and Pacific Railroad, Rocky Moun
 
 async function openEditor(page: Page, carName = 'ATSF 49212') {
   await openCarTable(page);
-  await page.getByText(carName).click();
+  await locateText(page, carName).click();
 }
 
 async function openBlankEditor(page: Page) {

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { openPreview, type DataSetName } from '../../dev/server/openPreview';
+import { locateText } from '../support/actions';
 
 const SCENES_FILE_SUFFIX = '.scenes.ts';
 const SETTLE_MILLISECONDS = 400;
@@ -36,7 +37,7 @@ export async function waitForRendering(page: Page): Promise<void> {
 }
 
 export function findVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true }).last();
+  return locateText(page, text).last();
 }
 
 export async function centerSceneText(page: Page, { centeredText }: Scene): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openTab } from '../support/actions';
+import { clickButton, locateText, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { createScene } from './createScene';
 import type { Scene } from './scenes';
@@ -7,7 +7,7 @@ import type { Scene } from './scenes';
 async function openSearch(page: Page) {
   await openTab(page, 'More');
   await clickButton(page, 'Search everything');
-  await page.getByText('Do I already own this?').waitFor();
+  await locateText(page, 'Do I already own this?').waitFor();
 }
 
 async function searchFor(page: Page, text: string) {

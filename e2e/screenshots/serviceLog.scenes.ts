@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openTab } from '../support/actions';
+import { clickButton, locateText, openLocomotive, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { createScene } from './createScene';
 import type { Scene } from './scenes';
 
 async function openMenu(page: Page, locomotiveName: string) {
-  await page.getByRole('searchbox').fill(locomotiveName);
-  await page.getByText(locomotiveName).click();
+  await openLocomotive(page, locomotiveName);
   await clickButton(page, 'More actions');
 }
 
@@ -36,8 +35,8 @@ export const scenes: Scene[] = [
   }),
   createScene('delete', 'sample', /^Delete .* entry\?$/, async (page) => {
     await openLog(page, 'UP 1004');
-    await page.getByText('Greased the gear towers').click();
-    await page.getByText('Work done').waitFor();
+    await locateText(page, 'Greased the gear towers').click();
+    await locateText(page, 'Work done').waitFor();
     await clickButton(page, 'More actions');
     await clickButton(page, 'Delete');
   }),

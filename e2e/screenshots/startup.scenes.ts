@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { FaultName } from '../../dev/browser/faults';
+import { locateText } from '../support/actions';
 import { clickButton, openBackupScreen } from '../support/backup';
 import { injectFault } from '../support/faults';
 import type { Scene } from './scenes';
@@ -14,7 +15,7 @@ export const scenes: Scene[] = [
   {
     name: 'first-list',
     data: 'sample',
-    reachState: (page) => page.getByText('BN 2085').waitFor(),
+    reachState: (page) => locateText(page, 'BN 2085').waitFor(),
   },
   {
     name: 'database-fails-to-open',
@@ -36,10 +37,10 @@ export const scenes: Scene[] = [
     reachState: async (page) => {
       await openBackupScreen(page);
       await clickButton(page, 'Back up on this device');
-      await page.getByText('Backup saved on this device').waitFor();
+      await locateText(page, 'Backup saved on this device').waitFor();
       await restartWithFault(page, 'sqlOpen', 'Your records couldn’t be opened');
       await clickButton(page, 'Save a copy');
-      await page.getByText('Choose what to save').waitFor();
+      await locateText(page, 'Choose what to save').waitFor();
     },
   },
   {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openTab } from '../support/actions';
+import { clickButton, locateText, openTab } from '../support/actions';
 import { injectFault } from '../support/faults';
 import { createScene, createScrolledScene } from './createScene';
 import type { Scene } from './scenes';
@@ -16,7 +16,7 @@ async function openDoneTasks(page: Page) {
 
 async function openDoneEditor(page: Page) {
   await openDoneTasks(page);
-  await page.getByText('Clean the staging tracks').click();
+  await locateText(page, 'Clean the staging tracks').click();
 }
 
 export const scenes: Scene[] = [
@@ -30,7 +30,7 @@ export const scenes: Scene[] = [
   createScene('only-service-due', 'sample', 'Every task is done', async (page) => {
     await openTasks(page);
     for (let openCount = 5; openCount > 0; openCount--) {
-      await page.getByText(`${openCount} open ·`).waitFor();
+      await locateText(page, `${openCount} open ·`).waitFor();
       await page
         .getByRole('button', { name: /^Finish / })
         .filter({ visible: true })
@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
   }),
   createScene('error', 'sample', 'Try again', async (page) => {
     await openTasks(page);
-    await page.getByText('Fix the dead frog').waitFor();
+    await locateText(page, 'Fix the dead frog').waitFor();
     await injectFault(page, 'sqlRead');
     await page.getByRole('tab', { name: 'Done' }).click();
   }),
@@ -51,7 +51,7 @@ export const scenes: Scene[] = [
   }),
   createScene('editor-open', 'sample', 'Progress', async (page) => {
     await openTasks(page);
-    await page.getByText('Fix the dead frog').click();
+    await locateText(page, 'Fix the dead frog').click();
   }),
   createScrolledScene('editor-done', 'sample', /^Took$/, openDoneEditor),
   createScene('clear-times', 'sample', /goes back to Open/, async (page) => {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { locateText } from './actions';
 
 /** The detail line of a stored backup that is not a safety copy. */
 export const BACKUP_SIZE_PATTERN = /^[\d.]+ [KM]B$/;
@@ -10,7 +11,7 @@ export function clickButton(page: Page, name: string | RegExp): Promise<void> {
 export async function openBackupScreen(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'More' }).click();
   await clickButton(page, /^Backup & Restore/);
-  await page.getByText('Restore from a file').waitFor();
+  await locateText(page, 'Restore from a file').waitFor();
 }
 
 export async function openEraseScreen(page: Page): Promise<void> {
@@ -28,7 +29,7 @@ export async function confirmErase(page: Page): Promise<void> {
 export async function eraseAllData(page: Page): Promise<void> {
   await openEraseScreen(page);
   await confirmErase(page);
-  await page.getByText('Yardbook is empty').waitFor();
+  await locateText(page, 'Yardbook is empty').waitFor();
 }
 
 export async function pickBackupFile(page: Page, buffer: Buffer): Promise<void> {
@@ -42,5 +43,5 @@ export async function pickBackupFile(page: Page, buffer: Buffer): Promise<void> 
 export async function confirmRestore(page: Page): Promise<void> {
   await clickButton(page, 'Restore this backup');
   await clickButton(page, 'Restore');
-  await page.getByText('Backup restored').waitFor();
+  await locateText(page, 'Backup restored').waitFor();
 }

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openTab } from './actions';
+import { clickButton, locateText, openTab } from './actions';
 
 export async function openJob(page: Page, name: string) {
   await openTab(page, 'Jobs');
-  await page.getByText(name, { exact: true }).click();
+  await locateText(page, name, { exact: true }).click();
 }
 
 export async function openJobOrder(page: Page) {

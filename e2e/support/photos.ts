@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { createQuadrantImage } from '../../dev/data/quadrantImage';
-import { clickButton, openTab } from './actions';
+import { clickButton, openLocomotive, openTab } from './actions';
 import { chooseFiles } from './files';
 
 export async function openPhotosTab(page: Page, locomotiveName: string) {
-  await page.getByText(locomotiveName).click();
+  await openLocomotive(page, locomotiveName);
   await openTab(page, 'Photos');
 }
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createTextPdf } from '../../dev/data/textPdf';
-import { clickButton, openTab } from './actions';
+import { clickButton, locateText, openTab } from './actions';
 import { chooseFiles } from './files';
 
 const PASSWORD_HASH = `<${'ab'.repeat(32)}>`;
@@ -20,7 +20,7 @@ const PDF_CONTENTS = {
 
 export async function openReferences(page: Page) {
   await openTab(page, 'More');
-  await page.getByText('References', { exact: true }).click();
+  await locateText(page, 'References', { exact: true }).click();
 }
 
 /** Picks a file named "Track bus.pdf". */
@@ -35,5 +35,5 @@ export async function addAndOpenPdf(page: Page, kind: keyof typeof PDF_CONTENTS)
   await openReferences(page);
   await choosePdf(page, kind);
   await clickButton(page, 'Save');
-  await page.getByText('Track bus', { exact: true }).click();
+  await locateText(page, 'Track bus', { exact: true }).click();
 }
