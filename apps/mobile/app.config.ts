@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: PRIMARY_COLOR,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { fillField, openTab, pressButton, pressText } from '../support/actions';
 import { createTestApp } from '../support/testApp';
 import {
@@ -54,4 +55,19 @@ test('shows only the age of an old backup when no record has changed', async () 
 
   expect(screen.getByText('Backed up 45 days ago')).toBeOnTheScreen();
   expect(screen.queryByText(/^Last backup was/)).toBeNull();
+});
+
+test('updates the age of the backup when the app returns on a later day', async () => {
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
+  const { context, services, launchApp } = await createBackedUpApp();
+  const now = new Date(context.getNow());
+  services.getNow = () => now;
+  await launchApp();
+  await openTab('More');
+  await screen.findByText('Backed up today');
+
+  now.setDate(now.getDate() + 1);
+  act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await screen.findByText('Backed up yesterday')).toBeOnTheScreen();
 });

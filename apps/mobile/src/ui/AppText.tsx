@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, useTheme, type ColorName } from '../theme';
+import { createStylesHook, typography, type ColorName } from '../theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -15,16 +15,19 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       // Unlike View, React Native's Text does not translate `aria-live`.
       accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
-      style={[variantStyles[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
+      style={[variantStyles[variant], colorStyles[color], isTabular && styles.tabular, style]}
     />
   );
 }
 
+const useColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 const variantStyles = StyleSheet.create(typography);
 const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

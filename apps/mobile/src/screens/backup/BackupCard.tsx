@@ -1,6 +1,4 @@
-import { isBackupDue } from '@yardbook/core/backup/reminder';
 import { useFormatter } from '../../data/preferences';
-import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { FeatureCard } from '../../ui/Card';
@@ -9,7 +7,7 @@ import { Column, Fill, Row } from '../../ui/Stack';
 import { useSheet } from '../../ui/useSheet';
 import { DestinationSheet } from './DestinationSheet';
 import type { Destinations } from './useDestinations';
-import { useLastBackup, useLastBackupStatus } from './useLastBackup';
+import { useIsBackupDue, useLastBackup, useLastBackupStatus } from './useLastBackup';
 
 interface BackupCardProps {
   destinations: Destinations;
@@ -22,8 +20,7 @@ export function BackupCard({ destinations, onBackUp }: BackupCardProps) {
   const [lastBackup] = useLastBackup();
   const status = useLastBackupStatus();
   const { openSheet, sheetProps } = useSheet();
-  const { getNow } = useServices();
-  const isDue = isBackupDue(lastBackup, getNow());
+  const isDue = useIsBackupDue();
   return (
     <>
       <FeatureCard>

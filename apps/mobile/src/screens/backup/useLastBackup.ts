@@ -1,11 +1,13 @@
 import {
   calculateBackupAgeDays,
+  isBackupDue,
   lastBackupSchema,
   type LastBackup,
 } from '@yardbook/core/backup/reminder';
+import { parseCalendarDate } from '@yardbook/core/calendarDate';
 import { useFormatter } from '../../data/preferences';
 import { parseSetting, useSetting, useSettingsCache } from '../../data/settingsCache';
-import { useServices } from '../../services/ServicesContext';
+import { useToday } from '../../data/useToday';
 
 const SETTING_KEY = 'lastBackup';
 const storedLastBackupSchema = lastBackupSchema.nullable();
@@ -24,13 +26,18 @@ export function useUpdateLastBackup() {
     );
 }
 
+export function useIsBackupDue(): boolean {
+  const [lastBackup] = useLastBackup();
+  return isBackupDue(lastBackup, parseCalendarDate(useToday()));
+}
+
 /** Returns "today", "yesterday" or "34 days ago"; null when there has been no backup. */
 export function useLastBackupAge(): string | null {
   const [lastBackup] = useLastBackup();
-  const { getNow } = useServices();
+  const today = useToday();
   const { formatNumber } = useFormatter();
   if (lastBackup === null) return null;
-  const dayCount = calculateBackupAgeDays(lastBackup.createdAt, getNow());
+  const dayCount = calculateBackupAgeDays(lastBackup.createdAt, parseCalendarDate(today));
   if (dayCount === 0) return 'today';
   return dayCount === 1 ? 'yesterday' : `${formatNumber(dayCount)} days ago`;
 }
