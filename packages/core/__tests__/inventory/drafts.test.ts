@@ -1,6 +1,6 @@
 import { listMediaPaths } from '../../src/files/cleanup';
 import { deleteItem, saveItem } from '../../src/inventory/commands';
-import { createNextItem, createRosterDraft } from '../../src/inventory/drafts';
+import { createNextItemEntry, createRosterDraft } from '../../src/inventory/drafts';
 import { createBlankItem, type ItemInput } from '../../src/inventory/schema';
 import { deleteLocomotive } from '../../src/locomotives/commands';
 import { listPhotoPaths } from '../../src/photos/photoPaths';
@@ -26,7 +26,7 @@ async function copyPhotographedItem() {
 }
 
 test('keeps only the kind, category and storage location for the next item', () => {
-  expect(createNextItem({ ...KIT, categoryId: 'kits' })).toEqual({
+  expect(createNextItemEntry({ ...KIT, categoryId: 'kits' })).toEqual({
     ...createBlankItem(),
     kind: 'RollingStock',
     categoryId: 'kits',

@@ -3,7 +3,7 @@ import { duplicatePhotos } from '../photos/duplicatePhotos';
 import { createBlankItem, type ItemInput } from './schema';
 
 /** Starting values after "Save and add another". */
-export function createNextItem({ kind, categoryId, storageLocation }: ItemInput): ItemInput {
+export function createNextItemEntry({ kind, categoryId, storageLocation }: ItemInput): ItemInput {
   return { ...createBlankItem(), kind, categoryId, storageLocation };
 }
 

@@ -6,7 +6,7 @@ export function createDuplicateDraft(source: LocomotiveInput): LocomotiveInput {
 }
 
 /** Starting values after "Save and add another". */
-export function createNextEntry(previous: LocomotiveInput): LocomotiveInput {
+export function createNextLocomotiveEntry(previous: LocomotiveInput): LocomotiveInput {
   const { roadName, model, manufacturer, storageLocation, storageBox, storageShelf } = previous;
   return {
     ...createBlankLocomotive(),

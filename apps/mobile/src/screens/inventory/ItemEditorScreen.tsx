@@ -1,5 +1,5 @@
 import { deleteItem, saveItem } from '@yardbook/core/inventory/commands';
-import { createNextItem } from '@yardbook/core/inventory/drafts';
+import { createNextItemEntry } from '@yardbook/core/inventory/drafts';
 import { getItemInput } from '@yardbook/core/inventory/queries';
 import { createBlankItem, itemInputSchema, type ItemInput } from '@yardbook/core/inventory/schema';
 import { FormProvider } from 'react-hook-form';
@@ -53,7 +53,7 @@ function ItemEditor({ id, draft, initialValues }: ItemEditorProps) {
           editor={editor}
           isNew={!id}
           formatName={(item) => item.name}
-          createNextEntry={createNextItem}
+          createNextEntry={createNextItemEntry}
         />
       </Screen>
     </FormProvider>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { saveLocomotive } from '@yardbook/core/locomotives/commands';
-import { createNextEntry } from '@yardbook/core/locomotives/drafts';
+import { createNextLocomotiveEntry } from '@yardbook/core/locomotives/drafts';
 import { getLocomotiveInput } from '@yardbook/core/locomotives/queries';
 import {
   createBlankLocomotive,
@@ -116,7 +116,7 @@ function LocomotiveEditor({ id, draft, isForJob, initialValues }: LocomotiveEdit
             editor={editor}
             isNew={!id}
             formatName={formatLocomotiveName}
-            createNextEntry={createNextEntry}
+            createNextEntry={createNextLocomotiveEntry}
             onNextEntry={() => setTab('Basic A')}
           />
         )}
