@@ -111,3 +111,9 @@ test('deletes an item after asking', async () => {
 
   expect(await screen.findByText('Add your first item')).toBeOnTheScreen();
 });
+
+test('shows a stored price with both of its decimals', async () => {
+  await openStoredItem({ unitValue: 12.5 });
+
+  expect(screen.getByLabelText('Value each')).toHaveDisplayValue('12.50');
+});

@@ -11,6 +11,8 @@ export interface NumberFieldProps extends Omit<
   onChange: (value: number | null) => void;
   /** The digits shown for a stored value. 0 selects the whole-number keypad. */
   fractionDigits?: number;
+  /** Keeps the trailing zeros of a fraction, as in the price 12.50. */
+  padsFraction?: boolean;
 }
 
 /** Calls `onChange` only on typing, so a value that displays rounded is saved unchanged. */
@@ -18,15 +20,20 @@ export function NumberField({
   value,
   onChange,
   fractionDigits = 0,
+  padsFraction,
   ...fieldProps
 }: NumberFieldProps) {
   const [typedText, setTypedText] = useState('');
   const typedTextIsCurrent = Object.is(parseDecimalInput(typedText), value);
+  const storedText =
+    padsFraction && value !== null && value % 1 > 0
+      ? value.toFixed(fractionDigits)
+      : formatDecimalInput(value, fractionDigits);
   return (
     <TextField
       inputMode={fractionDigits === 0 ? 'numeric' : 'decimal'}
       {...fieldProps}
-      value={typedTextIsCurrent ? typedText : formatDecimalInput(value, fractionDigits)}
+      value={typedTextIsCurrent ? typedText : storedText}
       onChangeText={(text) => {
         setTypedText(text);
         onChange(parseDecimalInput(text));

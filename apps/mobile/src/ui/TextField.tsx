@@ -11,6 +11,8 @@ export interface TextFieldProps extends FieldFrameProps, Omit<AppTextInputProps,
   suffix?: string;
   /** The form's last input, whose return key reads Done and dismisses the keyboard. */
   isLast?: boolean;
+  /** Marks the box of a field whose error an enclosing FieldFrame shows. */
+  isInvalid?: boolean;
 }
 
 const NEXT_KEY_PROPS = {
@@ -29,6 +31,7 @@ export function TextField({
   error,
   suffix,
   isLast,
+  isInvalid = error !== undefined,
   onFocus,
   onBlur,
   ...inputProps
@@ -44,13 +47,7 @@ export function TextField({
       hint={hint}
       error={error}
     >
-      <View
-        style={[
-          boxStyles.box,
-          isFocused && boxStyles.focused,
-          error !== undefined && boxStyles.invalid,
-        ]}
-      >
+      <View style={[boxStyles.box, isFocused && boxStyles.focused, isInvalid && boxStyles.invalid]}>
         <AppTextInput
           aria-label={label}
           accessibilityHint={error ?? hint}

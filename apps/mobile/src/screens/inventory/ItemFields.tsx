@@ -44,6 +44,7 @@ export function ItemFields({ focusesName }: { focusesName: boolean }) {
           name="unitValue"
           label="Value each"
           fractionDigits={2}
+          padsFraction
           suffix={currency}
         />
         <FormNumberField
@@ -71,6 +72,7 @@ export function ItemFields({ focusesName }: { focusesName: boolean }) {
           label="Asking price"
           isRequired
           fractionDigits={2}
+          padsFraction
           suffix={currency}
         />
       )}

@@ -40,6 +40,7 @@ function FeetAndInchesField<Values extends FieldValues>({
           ref={field.ref}
           label={`${label}, feet`}
           hidesLabel
+          isInvalid={fieldState.invalid}
           suffix="ft"
           fractionDigits={1}
           value={length.feet}
@@ -48,6 +49,7 @@ function FeetAndInchesField<Values extends FieldValues>({
         <NumberField
           label={`${label}, inches`}
           hidesLabel
+          isInvalid={fieldState.invalid}
           suffix="in"
           fractionDigits={1}
           value={length.inches}
