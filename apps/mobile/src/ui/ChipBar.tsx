@@ -19,5 +19,5 @@ export function ChipBar({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -42,7 +42,7 @@ export const ItemRow = memo(function ItemRow({ item, showsCategory }: ItemRowPro
     >
       <ItemThumbnail path={item.thumbnailUri} kind={item.kind} size={48} />
       <Fill>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {item.name}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -69,10 +69,14 @@ export function LocationTableHeader({ turnoutCount }: { turnoutCount: number }) 
   return (
     <View style={styles.header}>
       <Row wraps style={styles.title}>
-        <AppText variant="heading" role="heading">
+        <AppText variant="heading" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
           Locations
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {formatCount(turnoutCount, 'turnout')} in all
         </AppText>
       </Row>

@@ -33,7 +33,7 @@ export function ReferenceRow({ reference }: { reference: Reference }) {
           <Icon name={icon.name} color={`${icon.tone}Text`} />
         </View>
         <Fill>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>

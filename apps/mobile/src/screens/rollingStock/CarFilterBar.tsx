@@ -1,14 +1,14 @@
 import type { CarCounts, CarFlags } from '@yardbook/core/rollingStock/queries';
 import { WEIGHT_UNITS, type WeightUnit } from '@yardbook/core/units';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShowError } from '../../data/mutations';
 import { usePreferences } from '../../data/preferences';
-import { spacing } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Chip } from '../../ui/Chip';
+import { ChipBar } from '../../ui/ChipBar';
 import { createOptions } from '../../ui/options';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Fill, Row } from '../../ui/Stack';
+import { Row } from '../../ui/Stack';
 
 const UNIT_LABEL = 'Show weights in';
 const WEIGHT_UNIT_OPTIONS = createOptions(WEIGHT_UNITS);
@@ -35,45 +35,32 @@ export function CarFilterBar({ counts, flags, onToggleFlag }: CarFilterBarProps)
   }
 
   return (
-    <Row>
-      {visibleChips.length > 0 ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.chipBar}
-          contentContainerStyle={styles.chips}
-        >
-          {visibleChips.map(({ name, label }) => (
-            <Chip
-              key={name}
-              role="checkbox"
-              label={label}
-              isSelected={flags[name]}
-              onPress={() => onToggleFlag(name)}
-            />
-          ))}
-        </ScrollView>
-      ) : (
-        <Fill>
-          <AppText variant="caption" color="textSecondary" style={styles.unitLabel}>
+    <ChipBar>
+      {visibleChips.map(({ name, label }) => (
+        <Chip
+          key={name}
+          role="checkbox"
+          label={label}
+          isSelected={flags[name]}
+          onPress={() => onToggleFlag(name)}
+        />
+      ))}
+      <Row style={styles.unitControl}>
+        {visibleChips.length === 0 && (
+          <AppText variant="caption" color="textSecondary">
             {UNIT_LABEL}
           </AppText>
-        </Fill>
-      )}
-      <SegmentedControl
-        role="radio"
-        label={UNIT_LABEL}
-        options={WEIGHT_UNIT_OPTIONS}
-        value={preferences.weightUnit}
-        onChange={saveWeightUnit}
-      />
-    </Row>
+        )}
+        <SegmentedControl
+          role="radio"
+          label={UNIT_LABEL}
+          options={WEIGHT_UNIT_OPTIONS}
+          value={preferences.weightUnit}
+          onChange={saveWeightUnit}
+        />
+      </Row>
+    </ChipBar>
   );
 }
 
-const styles = StyleSheet.create({
-  chipBar: { flex: 1 },
-  chips: { gap: spacing.sm },
-  unitLabel: { textAlign: 'right' },
-});
+const styles = StyleSheet.create({ unitControl: { marginLeft: 'auto' } });

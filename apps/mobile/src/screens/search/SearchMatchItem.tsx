@@ -46,7 +46,7 @@ export const SearchMatchItem = memo(function SearchMatchItem({
         placeholder={<Icon name={GROUP_LABELS[groupName].icon} size={24} color="iconMuted" />}
       />
       <Fill>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {title}
         </AppText>
         {detail !== '' && (
