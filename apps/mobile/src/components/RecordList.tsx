@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QueryState } from '../data/queries';
 import { spacing } from '../theme';
@@ -7,9 +7,8 @@ import { GroupedRow } from '../ui/ListGroup';
 import { VirtualList } from '../ui/VirtualList';
 import { QueryView } from './QueryView';
 
-interface RecordListProps<Row> {
+export interface RecordListProps<Row> {
   query: QueryState<Row[]> & { loadNextPage?: () => void };
-  /** Keep it stable in a searchable list, so that typing does not render the rows. */
   renderRow: (row: Row) => ReactElement;
   /** `cards` leaves a gap between rows; `grouped` joins them within one border. */
   appearance: 'cards' | 'grouped';
@@ -31,22 +30,16 @@ export function RecordList<Row extends { id: string }>({
   filter,
 }: RecordListProps<Row>) {
   const { paddingHorizontal } = useContentPadding();
-  const contentStyle = useMemo(
-    () => ({ paddingHorizontal, paddingBottom: spacing.lg }),
-    [paddingHorizontal],
-  );
+  const contentStyle = { paddingHorizontal, paddingBottom: spacing.lg };
   const rowCount = query.data?.length ?? 0;
-  const renderItem = useCallback(
-    ({ item, index }: { item: Row; index: number }) =>
-      appearance === 'cards' ? (
-        <View style={styles.card}>{renderRow(item)}</View>
-      ) : (
-        <GroupedRow index={index} rowCount={rowCount}>
-          {renderRow(item)}
-        </GroupedRow>
-      ),
-    [appearance, renderRow, rowCount],
-  );
+  const renderItem = ({ item, index }: { item: Row; index: number }) =>
+    appearance === 'cards' ? (
+      <View style={styles.card}>{renderRow(item)}</View>
+    ) : (
+      <GroupedRow index={index} rowCount={rowCount}>
+        {renderRow(item)}
+      </GroupedRow>
+    );
 
   return (
     <QueryView query={query}>

@@ -1,5 +1,12 @@
 import { useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import {
+  Animated,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+  type ScrollView,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import {
@@ -21,7 +28,7 @@ export interface DataTableHandle<Key extends string> {
 }
 
 /** Keep `columns`, `storedWidths`, `getDecoration` and `onRowPress` stable: rows are memoized. */
-interface DataTableProps<Row, Key extends string> {
+export interface DataTableProps<Row, Key extends string> {
   ref?: Ref<DataTableHandle<Key>>;
   rows: readonly Row[];
   /** The first is pinned. */
@@ -70,18 +77,20 @@ export function DataTable<Row extends { id: string }, Key extends string>({
     [columns, widths, viewportWidth, fontScale],
   );
 
-  // Most cells start off screen, so they are mounted only after the first horizontal scroll.
-  const [hasScrolled, setHasScrolled] = useState(false);
-  const mountedColumnCount = hasScrolled
+  // Most cells start off screen, so they are mounted only once a scroll can reach them.
+  const [mountsAllCells, setMountsAllCells] = useState(false);
+  const mountedColumnCount = mountsAllCells
     ? sizedColumns.length
     : countColumnsBefore(sizedColumns, viewportWidth + CELL_DRAW_DISTANCE);
 
   // The native driver moves the pinned cells in the scroll's own frame, as for sticky headers.
   const [scrollX] = useState(() => new Animated.Value(0));
   const [trackScroll] = useState(() =>
-    Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+    Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
       useNativeDriver: true,
-      listener: () => setHasScrolled(true),
+      listener: ({ nativeEvent }) => {
+        if (nativeEvent.contentOffset.x > CELL_DRAW_DISTANCE) setMountsAllCells(true);
+      },
     }),
   );
 
@@ -90,7 +99,10 @@ export function DataTable<Row extends { id: string }, Key extends string>({
     scrollToColumn(columnKey) {
       const index = sizedColumns.findIndex((column) => column.key === columnKey);
       const rightEdge = sumColumnWidths(sizedColumns.slice(0, index + 1));
-      scrollViewRef.current?.scrollTo({ x: Math.max(0, rightEdge - viewportWidth) });
+      scrollViewRef.current?.scrollTo({
+        x: Math.max(0, rightEdge - viewportWidth),
+        animated: false,
+      });
     },
   }));
 
@@ -123,6 +135,7 @@ export function DataTable<Row extends { id: string }, Key extends string>({
       overScrollMode="never"
       persistentScrollbar
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => setMountsAllCells(true)}
       onScroll={trackScroll}
       scrollEventThrottle={1}
       style={styles.scrollView}

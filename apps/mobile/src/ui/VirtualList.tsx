@@ -1,14 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-// memo() drops the type parameter.
-const MemoizedFlashList = memo(FlashList) as typeof FlashList;
+/** How far beyond the viewport rows are mounted for scrolling, in points. */
+const DRAW_DISTANCE = 250;
 
 const LIST_PROPS = {
   keyExtractor: (row: { id: string }) => row.id,
-  /** How far beyond the viewport rows are mounted, in points. */
-  drawDistance: 200,
   /** Fills a phone's screen in one or two layout passes; the default of 2 takes five or more. */
   overrideProps: { initialDrawBatchSize: 8 },
   onEndReachedThreshold: 2,
@@ -26,15 +24,21 @@ interface VirtualListProps<Row> extends Pick<
   onEndReached?: () => void;
 }
 
-/** While its FlashList props are stable, a keystroke in a search field renders no row. */
 export function VirtualList<Row extends { id: string }>({
+  data,
+  renderItem,
+  ListHeaderComponent,
+  contentContainerStyle,
   filter,
   onEndReached,
-  ...listProps
 }: VirtualListProps<Row>) {
   const listRef = useRef<FlashListRef<Row>>(null);
   const handleEndReached = useLatestCallback(() => onEndReached?.());
   const serializedFilter = JSON.stringify(filter);
+
+  // Only visible rows are mounted until a touch or scroll, so that a search renders fewer of them.
+  const [drawDistance, setDrawDistance] = useState(0);
+  const extendDrawDistance = () => setDrawDistance(DRAW_DISTANCE);
 
   useEffect(() => {
     // Scrolling forces a layout, even to the current offset.
@@ -43,10 +47,16 @@ export function VirtualList<Row extends { id: string }>({
   }, [serializedFilter]);
 
   return (
-    <MemoizedFlashList
+    <FlashList
       ref={listRef}
       {...LIST_PROPS}
-      {...listProps}
+      data={data}
+      renderItem={renderItem}
+      ListHeaderComponent={ListHeaderComponent}
+      contentContainerStyle={contentContainerStyle}
+      drawDistance={drawDistance}
+      onTouchStart={extendDrawDistance}
+      onScroll={extendDrawDistance}
       onEndReached={handleEndReached}
     />
   );
