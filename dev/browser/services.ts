@@ -1,4 +1,5 @@
 import mobilePackage from '@yardbook/mobile/package.json';
+import { scheduleIdleTask } from '@yardbook/mobile/src/platform/idleTasks';
 import { getLocale } from '@yardbook/mobile/src/platform/locale';
 import { settingsStore } from '@yardbook/mobile/src/platform/settingsStore';
 import { openSqlDriver } from '@yardbook/mobile/src/platform/sqlDriver';
@@ -40,6 +41,7 @@ export const browserServices: Services = {
   },
   playHaptic: doNothing,
   keepScreenAwake: () => doNothing,
+  scheduleIdleTask,
   setNativeTheme: doNothing,
   hideSplashScreen: doNothing,
   PdfView,

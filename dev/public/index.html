@@ -21,7 +21,13 @@
       /* A covered screen keeps its layout on the phone. Without one, its list measures every row as empty. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        z-index: -1;
+      }
+      /* The phone neither draws nor focuses a covered screen, tab or segment. */
+      [aria-hidden='true'][style*='display: none'],
+      [aria-hidden='true'][style*='z-index: -1'],
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        content-visibility: hidden;
       }
       /* A multiline field grows with its text on the phone. */
       textarea {

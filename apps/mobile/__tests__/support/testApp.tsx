@@ -45,6 +45,7 @@ function createDeviceMocks({ files }: CoreContext) {
     },
     playHaptic: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
+    scheduleIdleTask: jest.fn((_task: () => void) => jest.fn()),
     setNativeTheme: jest.fn(),
     hideSplashScreen: jest.fn(),
     PdfView: jest.fn((_props: PdfViewProps) => null),

@@ -1,12 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { PageRange } from '@yardbook/core/database/readRecords';
 import type { Database } from '@yardbook/core/database/tables';
 import { useId } from 'react';
 import { useCoreContext } from './coreContext';
 
-// Every write invalidates every query. Only the focused screen reads again at once; the others
-// do when they regain focus. `queryKey` must contain every value that the read function uses.
+// `queryKey` must contain every value that the read function uses.
 
 const PAGE_SIZE = 60;
 
@@ -17,6 +22,29 @@ export interface QueryState<T> {
   refetch: () => Promise<unknown>;
 }
 
+/**
+ * Every write invalidates every query, but only the focused screen reads again at once. The others
+ * keep their first result until `refetchFocusedQueries`. Unlike useIsFocused, this renders no
+ * screen when the focus changes.
+ */
+function useReadCondition() {
+  const navigation = useNavigation();
+  const route = useRoute();
+  // A preloaded route is not yet among `routes`, and reports its navigator's focus as its own.
+  const isFocused = () =>
+    navigation.isFocused() && navigation.getState()?.routes.some(({ key }) => key === route.key);
+  return ({ state }: { state: { data: unknown } }) =>
+    state.data === undefined || isFocused() === true;
+}
+
+/** Call it after each navigation. */
+export function refetchFocusedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.isInvalidated },
+    { cancelRefetch: false },
+  );
+}
+
 /** Keeps the previous result on screen while a changed key loads. */
 export function useDatabaseQuery<T>(
   queryKey: QueryKey,
@@ -24,12 +52,12 @@ export function useDatabaseQuery<T>(
   { enabled = true } = {},
 ) {
   const { database } = useCoreContext();
+  const shouldRead = useReadCondition();
   return useQuery({
     queryKey,
     queryFn: () => readData(database),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
-    enabled,
+    enabled: enabled && shouldRead,
   });
 }
 
@@ -37,10 +65,9 @@ function flattenPages<Row>({ pages }: { pages: Row[][] }): Row[] {
   return pages.flat();
 }
 
-export function usePagedQuery<Row>(
-  queryKey: QueryKey,
-  readPage: (database: Database, page: PageRange) => Promise<Row[]>,
-) {
+export type ReadPage<Row> = (database: Database, page: PageRange) => Promise<Row[]>;
+
+export function usePagedQuery<Row>(queryKey: QueryKey, readPage: ReadPage<Row>) {
   const { database } = useCoreContext();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
@@ -50,7 +77,7 @@ export function usePagedQuery<Row>(
       lastPage.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
     select: flattenPages<Row>,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    enabled: useReadCondition(),
   });
   const loadNextPage = () => {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });

@@ -5,7 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
+import { refetchFocusedQueries } from '../data/queries';
 import { useDraftRecovery } from '../startup/useDraftRecovery';
 import { useTheme } from '../theme';
 import type { RootRoutes, StackRoutes } from './routes';
@@ -18,6 +20,7 @@ const STACK_ENTRIES = Object.entries(STACK_SCREENS) as [keyof StackRoutes, Compo
 
 export function RootNavigator() {
   const { colors, isDark } = useTheme();
+  const queryClient = useQueryClient();
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   const recoverDraft = useDraftRecovery(navigationRef);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -32,6 +35,7 @@ export function RootNavigator() {
     <NavigationContainer
       ref={navigationRef}
       onReady={() => void recoverDraft()}
+      onStateChange={() => void refetchFocusedQueries(queryClient)}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...navigationColors } }}
       documentTitle={{ formatter: () => 'Yardbook' }}
     >

@@ -8,6 +8,7 @@ import { MoreScreen } from '../screens/more/MoreScreen';
 import { RosterScreen } from '../screens/roster/RosterScreen';
 import { fonts, useTheme } from '../theme';
 import { Icon, type IconName } from '../ui/Icon';
+import { usePreloadCount } from './preloading';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -23,6 +24,8 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   More: 'dots-horizontal',
 };
 
+const TAB_NAMES = Object.keys(TAB_ICONS);
+
 function createReorderBadgeOptions(reorderCount: number) {
   if (reorderCount === 0) return {};
   return {
@@ -35,17 +38,24 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const reorderCount = useReorderCount();
+  const lastPreloadedIndex = usePreloadCount(TAB_NAMES.length - 1);
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
+        lazy: TAB_NAMES.indexOf(route.name) > lastPreloadedIndex,
         tabBarAccessibilityLabel: route.name,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
         tabBarAllowFontScaling: false,
-        tabBarBadgeStyle: { fontFamily: fonts.bold, fontSize: 11, color: colors.onPrimary },
+        tabBarBadgeStyle: {
+          end: -14,
+          fontFamily: fonts.bold,
+          fontSize: 11,
+          color: colors.onPrimary,
+        },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={TAB_ICONS[route.name]}

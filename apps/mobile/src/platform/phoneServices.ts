@@ -8,6 +8,7 @@ import { readAssetBase64 } from './assets';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { playHaptic } from './haptics';
+import { scheduleIdleTask } from './idleTasks';
 import { imagePicker } from './imagePicker';
 import { imageProcessor } from './imageProcessor';
 import { IosDatePicker } from './IosDatePicker';
@@ -37,6 +38,7 @@ export const phoneServices: Services = {
   links,
   playHaptic,
   keepScreenAwake,
+  scheduleIdleTask,
   setNativeTheme: (choice) =>
     Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
   hideSplashScreen: hide,

@@ -86,6 +86,8 @@ export interface Services {
   playHaptic: (kind: 'success' | 'selection') => void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake: () => () => void;
+  /** Runs `task` once the JavaScript thread is idle. Returns a function that cancels it. */
+  scheduleIdleTask: (task: () => void) => () => void;
   /** Themes the views that the system draws, such as pickers and the share sheet. */
   setNativeTheme: (choice: 'system' | 'light' | 'dark') => void;
   hideSplashScreen: () => void;

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { ITEM_SORTS, type ItemListRow } from '@yardbook/core/inventory/queries';
-import { useCallback } from 'react';
+import { ITEM_SORTS, listItems } from '@yardbook/core/inventory/queries';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { NoMatchesView } from '../../components/NoMatchesView';
-import { RecordList } from '../../components/RecordList';
+import { PagedRecordList } from '../../components/PagedRecordList';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
 import { useSetting } from '../../data/settingsCache';
@@ -20,7 +19,7 @@ import { useIsNarrow } from '../../ui/useIsNarrow';
 import { InventoryTotals } from './InventoryTotals';
 import { ItemFilterBar } from './ItemFilterBar';
 import { ItemRow } from './ItemRow';
-import { useInventoryTotalsQuery, useItemsQuery } from './queries';
+import { useInventoryTotalsQuery } from './queries';
 import { useItemFilter } from './useItemFilter';
 
 const sortSchema = z.enum(ITEM_SORTS);
@@ -39,18 +38,12 @@ export function InventoryScreen() {
   const { filter, isFiltered, setFilter, updateFilter } = useItemFilter();
   const [sort, setSort] = useSetting('itemSort', sortSchema, 'name');
   const sortedFilter = { ...filter, sort };
-  const itemsQuery = useItemsQuery(sortedFilter);
   const { data: totals } = useInventoryTotalsQuery();
   const { data: filterTotals } = useInventoryTotalsQuery(filter);
   const matchTotals = isFiltered ? filterTotals : undefined;
   const hasItems = totals !== undefined && totals.itemCount > 0;
 
   const addItem = () => navigation.navigate('ItemEditor', {});
-
-  const renderItem = useCallback(
-    (item: ItemListRow) => <ItemRow item={item} showsCategory={sort === 'category'} />,
-    [sort],
-  );
 
   function getSubtitle() {
     if (!hasItems) return undefined;
@@ -87,13 +80,14 @@ export function InventoryScreen() {
           <ItemFilterBar filter={filter} onChange={updateFilter} />
         </ContentColumn>
       )}
-      <RecordList
-        query={itemsQuery}
+      <PagedRecordList
+        queryKey={['items', sortedFilter]}
+        readPage={(database, page) => listItems(database, sortedFilter, page)}
         filter={sortedFilter}
         appearance="grouped"
         // On a small screen the totals scroll away, to leave room for the rows.
         header={isNarrow ? <View style={styles.listHeader}>{totalCards}</View> : undefined}
-        renderRow={renderItem}
+        renderRow={(item) => <ItemRow item={item} showsCategory={sort === 'category'} />}
         emptyView={
           hasItems ? (
             <NoMatchesView onClearFilters={() => setFilter({})} />

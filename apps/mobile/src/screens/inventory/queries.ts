@@ -1,9 +1,5 @@
-import { getInventoryTotals, listItems, type ItemFilter } from '@yardbook/core/inventory/queries';
-import { useDatabaseQuery, usePagedQuery } from '../../data/queries';
-
-export function useItemsQuery(filter: ItemFilter) {
-  return usePagedQuery(['items', filter], (database, page) => listItems(database, filter, page));
-}
+import { getInventoryTotals, type ItemFilter } from '@yardbook/core/inventory/queries';
+import { useDatabaseQuery } from '../../data/queries';
 
 export function useInventoryTotalsQuery(filter: ItemFilter = {}) {
   return useDatabaseQuery(['inventoryTotals', filter], (database) =>

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { getJobCounts, listJobs, type JobListRow } from '@yardbook/core/jobs/queries';
+import { getJobCounts, listJobs } from '@yardbook/core/jobs/queries';
 import type { JobStatus } from '@yardbook/core/jobs/schema';
 import { useState } from 'react';
 import { NoMatchesView } from '../../components/NoMatchesView';
-import { RecordList } from '../../components/RecordList';
+import { PagedRecordList } from '../../components/PagedRecordList';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
-import { useDatabaseQuery, usePagedQuery } from '../../data/queries';
+import { useDatabaseQuery } from '../../data/queries';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ChipBar } from '../../ui/ChipBar';
@@ -20,19 +20,12 @@ import { JobsMenu } from './JobsMenu';
 const STATUS_FILTERS = [undefined, 'Active', 'Ready', 'Draft', 'Done'] as const;
 const MIN_SEARCHABLE_JOB_COUNT = 8;
 
-function renderJob(job: JobListRow) {
-  return <JobCard job={job} />;
-}
-
 export function JobsScreen() {
   const navigation = useNavigation();
   const { formatNumber } = useFormatter();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<JobStatus>();
   const filter = { search, status };
-  const jobsQuery = usePagedQuery(['jobs', filter], (database, page) =>
-    listJobs(database, filter, page),
-  );
   const { data: counts } = useDatabaseQuery(['jobCounts'], getJobCounts);
   const hasJobs = counts !== undefined && counts.totalCount > 0;
 
@@ -77,11 +70,12 @@ export function JobsScreen() {
           </ChipBar>
         </ContentColumn>
       )}
-      <RecordList
-        query={jobsQuery}
+      <PagedRecordList
+        queryKey={['jobs', filter]}
+        readPage={(database, page) => listJobs(database, filter, page)}
         filter={filter}
         appearance="cards"
-        renderRow={renderJob}
+        renderRow={(job) => <JobCard job={job} />}
         emptyView={
           hasJobs ? (
             <NoMatchesView onClearFilters={clearFilters} />

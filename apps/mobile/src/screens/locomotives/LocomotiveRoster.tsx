@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { LOCOMOTIVE_SORTS, type LocomotiveListRow } from '@yardbook/core/locomotives/queries';
+import { listLocomotives, LOCOMOTIVE_SORTS } from '@yardbook/core/locomotives/queries';
 import { AVAILABILITIES, type Availability } from '@yardbook/core/locomotives/schema';
 import { AVAILABILITY_LABELS } from '@yardbook/core/text/labels';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { z } from 'zod';
 import { NoMatchesView } from '../../components/NoMatchesView';
-import { RecordList } from '../../components/RecordList';
+import { PagedRecordList } from '../../components/PagedRecordList';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
 import { useSetting } from '../../data/settingsCache';
+import { useToday } from '../../data/useToday';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ChipBar } from '../../ui/ChipBar';
@@ -19,8 +20,9 @@ import { createOptions } from '../../ui/options';
 import { RoundButton } from '../../ui/RoundButton';
 import { SearchField } from '../../ui/SearchField';
 import { SortButton } from '../../ui/SortButton';
+import { RosterSegmentedControl } from '../roster/RosterSegmentedControl';
 import { LocomotiveCard } from './LocomotiveCard';
-import { useLocomotiveCountsQuery, useLocomotivesQuery } from './queries';
+import { useLocomotiveCountsQuery } from './queries';
 
 const sortSchema = z.enum(LOCOMOTIVE_SORTS);
 const SORT_OPTIONS = createOptions(LOCOMOTIVE_SORTS, {
@@ -31,19 +33,15 @@ const SORT_OPTIONS = createOptions(LOCOMOTIVE_SORTS, {
   newest: 'Newest first',
 });
 
-function renderLocomotive(locomotive: LocomotiveListRow) {
-  return <LocomotiveCard locomotive={locomotive} />;
-}
-
-export function LocomotiveRoster({ segmentedControl }: { segmentedControl: ReactNode }) {
+export function LocomotiveRoster() {
   const navigation = useNavigation();
   const { formatCount, formatNumber } = useFormatter();
+  const today = useToday();
   const [search, setSearch] = useState('');
   const [availability, setAvailability] = useState<Availability>();
   const [hasSharedAddress, setHasSharedAddress] = useState(false);
   const [sort, setSort] = useSetting('locomotiveSort', sortSchema, 'road');
-  const filter = { search, availability, hasSharedAddress, sort };
-  const locomotivesQuery = useLocomotivesQuery(filter);
+  const filter = { today, search, availability, hasSharedAddress, sort };
   const { data: counts } = useLocomotiveCountsQuery();
   const hasLocomotives = counts !== undefined && counts.totalCount > 0;
 
@@ -69,7 +67,7 @@ export function LocomotiveRoster({ segmentedControl }: { segmentedControl: React
       }
     >
       <ContentColumn>
-        {segmentedControl}
+        <RosterSegmentedControl />
         {hasLocomotives && (
           <>
             <SearchField
@@ -107,11 +105,12 @@ export function LocomotiveRoster({ segmentedControl }: { segmentedControl: React
           </>
         )}
       </ContentColumn>
-      <RecordList
-        query={locomotivesQuery}
+      <PagedRecordList
+        queryKey={['locomotives', filter]}
+        readPage={(database, page) => listLocomotives(database, filter, page)}
         filter={filter}
         appearance="cards"
-        renderRow={renderLocomotive}
+        renderRow={(locomotive) => <LocomotiveCard locomotive={locomotive} />}
         emptyView={
           hasLocomotives ? (
             <NoMatchesView onClearFilters={clearFilters} />

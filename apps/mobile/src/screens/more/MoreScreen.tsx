@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Screen } from '../../components/Screen';
+import { usePreloadedRoute } from '../../navigation/preloading';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListItem } from '../../ui/ListItem';
 import { RoundButton } from '../../ui/RoundButton';
@@ -12,6 +13,9 @@ export function MoreScreen() {
   const navigation = useNavigation();
   const counts = useMoreCounts();
   const backupStatus = useLastBackupStatus();
+  usePreloadedRoute('Tasks');
+  usePreloadedRoute('References');
+  usePreloadedRoute('Categories');
   return (
     <Screen
       title="More"

@@ -5,10 +5,10 @@ import { joinParts } from '@yardbook/core/text/joinParts';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { NoMatchesView } from '../../components/NoMatchesView';
-import { RecordList } from '../../components/RecordList';
+import { PagedRecordList } from '../../components/PagedRecordList';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
-import { useDatabaseQuery, usePagedQuery } from '../../data/queries';
+import { useDatabaseQuery } from '../../data/queries';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ChipBar } from '../../ui/ChipBar';
@@ -27,9 +27,6 @@ export function ReferencesScreen() {
   const [search, setSearch] = useState('');
   const [type, setType] = useState<ReferenceType>();
   const filter = { search, type };
-  const referencesQuery = usePagedQuery(['references', filter], (database, page) =>
-    listReferences(database, filter, page),
-  );
   const { data: counts } = useDatabaseQuery(['referenceCounts'], getReferenceCounts);
   const { pdfCount = 0, linkCount = 0 } = counts ?? {};
   const hasReferences = pdfCount + linkCount > 0;
@@ -66,8 +63,9 @@ export function ReferencesScreen() {
         </ContentColumn>
       )}
       <Fill>
-        <RecordList
-          query={referencesQuery}
+        <PagedRecordList
+          queryKey={['references', filter]}
+          readPage={(database, page) => listReferences(database, filter, page)}
           filter={filter}
           appearance="grouped"
           renderRow={(reference) => <ReferenceRow reference={reference} />}

@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import {
   CAR_COLUMN_KEYS,
   type CarColumnKey,
-  type CarListRow,
   type CarFlags,
 } from '@yardbook/core/rollingStock/queries';
 import { joinParts } from '@yardbook/core/text/joinParts';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { z } from 'zod';
-import { NoMatchesView } from '../../components/NoMatchesView';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
@@ -16,20 +14,17 @@ import { useSetting } from '../../data/settingsCache';
 import { useToday } from '../../data/useToday';
 import { Button } from '../../ui/Button';
 import { ContentColumn } from '../../ui/ContentColumn';
-import { DataTable, type DataTableHandle } from '../../ui/DataTable';
+import type { DataTableHandle } from '../../ui/DataTable';
 import { EmptyView } from '../../ui/EmptyView';
 import { RoundButton } from '../../ui/RoundButton';
 import { SearchField } from '../../ui/SearchField';
 import { SortButton } from '../../ui/SortButton';
+import { RosterSegmentedControl } from '../roster/RosterSegmentedControl';
 import { BoxcarDrawing } from './BoxcarDrawing';
-import { createCarColumns, getCarDecoration } from './carColumns';
+import { createCarColumns } from './carColumns';
 import { CarFilterBar } from './CarFilterBar';
-import {
-  combineQueries,
-  useCarOverviewQuery,
-  useCarsQuery,
-  useColumnWidthMutation,
-} from './queries';
+import { CarTable } from './CarTable';
+import { useCarOverviewQuery } from './queries';
 
 const sortSchema = z.object({
   columnKey: z.enum(CAR_COLUMN_KEYS),
@@ -37,17 +32,14 @@ const sortSchema = z.object({
 });
 const DEFAULT_SORT = { columnKey: 'car', direction: 'asc' } as const;
 
-export function RollingStockRoster({ segmentedControl }: { segmentedControl: ReactNode }) {
+export function RollingStockRoster() {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
   const [search, setSearch] = useState('');
   const [flags, setFlags] = useState<CarFlags>({});
   const [sort, setSort] = useSetting('carSort', sortSchema, DEFAULT_SORT);
-  const filter = { today, search, ...flags, sort };
-  const carsQuery = useCarsQuery(filter);
   const overviewQuery = useCarOverviewQuery(today);
-  const widthMutation = useColumnWidthMutation();
   const tableRef = useRef<DataTableHandle<CarColumnKey>>(null);
 
   const counts = overviewQuery.data?.counts;
@@ -59,10 +51,6 @@ export function RollingStockRoster({ segmentedControl }: { segmentedControl: Rea
   );
 
   const addCar = () => navigation.navigate('CarEditor', {});
-  const openCar = useCallback(
-    ({ id }: CarListRow) => navigation.navigate('CarEditor', { id }),
-    [navigation],
-  );
 
   function toggleFlag(name: keyof CarFlags) {
     setFlags({ ...flags, [name]: !flags[name] });
@@ -79,39 +67,19 @@ export function RollingStockRoster({ segmentedControl }: { segmentedControl: Rea
     setFlags({});
   }
 
-  function renderCars(cars: CarListRow[], columnWidths: Record<string, number>) {
-    if (!hasCars) {
-      return (
-        <EmptyView
-          picture={{ drawing: <BoxcarDrawing width={260} color="outline" showsTrack /> }}
-          title="Add your first car"
-        >
-          <Button label="Add car" onPress={addCar} />
-          <Button
-            label="Import a car list"
-            variant="link"
-            onPress={() => navigation.navigate('Import', { target: 'cars' })}
-          />
-        </EmptyView>
-      );
-    }
-    if (cars.length === 0) return <NoMatchesView onClearFilters={clearFilters} />;
-    return (
-      <DataTable
-        ref={tableRef}
-        rows={cars}
-        columns={columns}
-        storedWidths={columnWidths}
-        sort={sort}
-        filter={filter}
-        getDecoration={getCarDecoration}
-        onRowPress={openCar}
-        onSortChange={setSort}
-        onColumnResize={(columnKey, width) => widthMutation.mutate({ columnKey, width })}
-        onEndReached={carsQuery.loadNextPage}
+  const emptyView = (
+    <EmptyView
+      picture={{ drawing: <BoxcarDrawing width={260} color="outline" showsTrack /> }}
+      title="Add your first car"
+    >
+      <Button label="Add car" onPress={addCar} />
+      <Button
+        label="Import a car list"
+        variant="link"
+        onPress={() => navigation.navigate('Import', { target: 'cars' })}
       />
-    );
-  }
+    </EmptyView>
+  );
 
   return (
     <Screen
@@ -129,7 +97,7 @@ export function RollingStockRoster({ segmentedControl }: { segmentedControl: Rea
       actions={<RoundButton icon="plus" label="New car" variant="primary" onPress={addCar} />}
     >
       <ContentColumn>
-        {segmentedControl}
+        <RosterSegmentedControl />
         {hasCars && (
           <>
             <SearchField
@@ -150,8 +118,22 @@ export function RollingStockRoster({ segmentedControl }: { segmentedControl: Rea
           </>
         )}
       </ContentColumn>
-      <QueryView query={combineQueries(carsQuery, overviewQuery)}>
-        {([cars, { columnWidths }]) => renderCars(cars, columnWidths)}
+      <QueryView query={overviewQuery}>
+        {({ columnWidths }) =>
+          hasCars ? (
+            <CarTable
+              ref={tableRef}
+              filter={{ today, search, ...flags, sort }}
+              columns={columns}
+              storedWidths={columnWidths}
+              sort={sort}
+              onSortChange={setSort}
+              onClearFilters={clearFilters}
+            />
+          ) : (
+            emptyView
+          )
+        }
       </QueryView>
     </Screen>
   );

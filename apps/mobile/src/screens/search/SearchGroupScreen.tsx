@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { listGroupMatches, type SearchGroupName } from '@yardbook/core/search/queries';
-import { RecordList } from '../../components/RecordList';
+import { PagedRecordList } from '../../components/PagedRecordList';
 import { Screen } from '../../components/Screen';
-import { usePagedQuery } from '../../data/queries';
 import type { RouteProps } from '../../navigation/screenMap';
 import { Button } from '../../ui/Button';
 import { EmptyView } from '../../ui/EmptyView';
@@ -17,13 +16,11 @@ export interface SearchGroupParams {
 export function SearchGroupScreen({ route }: RouteProps<SearchGroupParams>) {
   const { groupName, search } = route.params;
   const navigation = useNavigation();
-  const matchesQuery = usePagedQuery(['searchGroup', groupName, search], (database, page) =>
-    listGroupMatches(database, groupName, search, page),
-  );
   return (
     <Screen title={GROUP_LABELS[groupName].title} subtitle={`Matching “${search}”`}>
-      <RecordList
-        query={matchesQuery}
+      <PagedRecordList
+        queryKey={['searchGroup', groupName, search]}
+        readPage={(database, page) => listGroupMatches(database, groupName, search, page)}
         appearance="grouped"
         renderRow={(match) => <SearchMatchItem groupName={groupName} match={match} />}
         emptyView={

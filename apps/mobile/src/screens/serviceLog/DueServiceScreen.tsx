@@ -1,18 +1,15 @@
 import { countDueService, listDueService } from '@yardbook/core/serviceLog/dueService';
 import { DueServiceItem } from '../../components/DueServiceItem';
-import { RecordList } from '../../components/RecordList';
+import { PagedRecordList } from '../../components/PagedRecordList';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
-import { useDatabaseQuery, usePagedQuery } from '../../data/queries';
+import { useDatabaseQuery } from '../../data/queries';
 import { useToday } from '../../data/useToday';
 import { EmptyView } from '../../ui/EmptyView';
 
 export function DueServiceScreen() {
   const { formatNumber } = useFormatter();
   const today = useToday();
-  const entriesQuery = usePagedQuery(['dueService', today], (database, page) =>
-    listDueService(database, today, page),
-  );
   const { data: dueCount } = useDatabaseQuery(['dueServiceCount', today], (database) =>
     countDueService(database, today),
   );
@@ -21,8 +18,9 @@ export function DueServiceScreen() {
       title="Service due"
       subtitle={dueCount ? `${formatNumber(dueCount)} due, oldest first` : undefined}
     >
-      <RecordList
-        query={entriesQuery}
+      <PagedRecordList
+        queryKey={['dueService', today]}
+        readPage={(database, page) => listDueService(database, today, page)}
         appearance="grouped"
         renderRow={(entry) => <DueServiceItem entry={entry} />}
         emptyView={

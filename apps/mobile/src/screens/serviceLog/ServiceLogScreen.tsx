@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { listServiceEntries } from '@yardbook/core/serviceLog/queries';
 import type { ServiceOwner } from '@yardbook/core/serviceLog/schema';
-import { RecordList } from '../../components/RecordList';
+import { PagedRecordList } from '../../components/PagedRecordList';
 import { Screen } from '../../components/Screen';
-import { usePagedQuery } from '../../data/queries';
 import { useToday } from '../../data/useToday';
 import type { RouteProps } from '../../navigation/screenMap';
 import { Button } from '../../ui/Button';
@@ -16,9 +15,6 @@ export function ServiceLogScreen({ route: { params: owner } }: RouteProps<Servic
   const navigation = useNavigation();
   const today = useToday();
   const ownerName = useOwnerName(owner);
-  const entriesQuery = usePagedQuery(['serviceEntries', owner, today], (database, page) =>
-    listServiceEntries(database, owner, today, page),
-  );
 
   const addEntry = () => navigation.navigate('ServiceEntryEditor', { owner });
 
@@ -28,8 +24,9 @@ export function ServiceLogScreen({ route: { params: owner } }: RouteProps<Servic
       subtitle={ownerName}
       actions={<RoundButton icon="plus" label="New entry" variant="primary" onPress={addEntry} />}
     >
-      <RecordList
-        query={entriesQuery}
+      <PagedRecordList
+        queryKey={['serviceEntries', owner, today]}
+        readPage={(database, page) => listServiceEntries(database, owner, today, page)}
         appearance="cards"
         renderRow={(entry) => <ServiceEntryCard entry={entry} />}
         emptyView={

@@ -3,11 +3,12 @@ import { getTaskCounts, listTasks } from '@yardbook/core/tasks/queries';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { DueServiceList } from '../../components/DueServiceList';
-import { RecordList } from '../../components/RecordList';
+import { PagedRecordList } from '../../components/PagedRecordList';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
-import { useDatabaseQuery, usePagedQuery } from '../../data/queries';
+import { useDatabaseQuery } from '../../data/queries';
 import { useToday } from '../../data/useToday';
+import { spacing } from '../../theme';
 import { Button } from '../../ui/Button';
 import { ContentColumn } from '../../ui/ContentColumn';
 import { EmptyView } from '../../ui/EmptyView';
@@ -26,9 +27,6 @@ export function TasksScreen() {
   const { data: counts } = useDatabaseQuery(['taskCounts'], getTaskCounts);
   const hasTasks = counts !== undefined && counts.openCount + counts.doneCount > 0;
   const filter = { isDone: hasTasks && segment === 'Done' };
-  const tasksQuery = usePagedQuery(['tasks', filter], (database, page) =>
-    listTasks(database, filter, page),
-  );
 
   const addTask = () => navigation.navigate('TaskEditor', {});
 
@@ -62,7 +60,7 @@ export function TasksScreen() {
       actions={<RoundButton icon="plus" label="New task" variant="primary" onPress={addTask} />}
     >
       {hasTasks && (
-        <ContentColumn>
+        <ContentColumn style={styles.segments}>
           <SegmentedControl
             label="Status"
             options={createOptions(SEGMENTS)}
@@ -71,8 +69,9 @@ export function TasksScreen() {
           />
         </ContentColumn>
       )}
-      <RecordList
-        query={tasksQuery}
+      <PagedRecordList
+        queryKey={['tasks', filter]}
+        readPage={(database, page) => listTasks(database, filter, page)}
         filter={filter}
         appearance="cards"
         header={filter.isDone ? undefined : <DueServiceList />}
@@ -83,4 +82,7 @@ export function TasksScreen() {
   );
 }
 
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  segments: { paddingBottom: spacing.md },
+});
