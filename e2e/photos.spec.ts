@@ -95,6 +95,7 @@ test('rotate right turns the roster thumbnail clockwise once', async ({ page }) 
   await clickButton(page, 'Save');
   await locateText(page, 'SP 4449 saved').waitFor();
   await page.reload();
+  await page.getByRole('searchbox').fill('SP 4449');
 
   // A screenshot also catches a rotation applied a second time for display.
   const thumbnail = page.getByRole('button', { name: /SP 4449/ }).locator('img');
