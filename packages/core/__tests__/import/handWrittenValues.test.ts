@@ -10,7 +10,9 @@ async function readRow(
     locomotives: { 'Road number': '1', Model: 'GP9' },
   }[target];
   const row = { ...requiredCells, ...cells };
-  const quotedTexts = Object.values(row).map((text) => `"${text.replaceAll('"', '""')}"`);
+  const quotedTexts = Object.values<string | undefined>(row).map(
+    (text = '') => `"${text.replaceAll('"', '""')}"`,
+  );
   const rows = await readRows(`${Object.keys(row).join()}\n${quotedTexts.join()}`, { target });
   return rows[0];
 }
