@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LocomotiveListRow } from '@yardbook/core/locomotives/queries';
+import { listLocomotives, type LocomotiveListRow } from '@yardbook/core/locomotives/queries';
 import { joinParts } from '@yardbook/core/text/joinParts';
 import { formatControl, formatLocomotiveName } from '@yardbook/core/text/labels';
 import { useState } from 'react';
@@ -7,6 +7,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AvailabilityBadge } from '../../components/AvailabilityBadge';
 import { NoMatchesView } from '../../components/NoMatchesView';
 import { QueryView } from '../../components/QueryView';
+import { usePagedQuery } from '../../data/queries';
 import { spacing } from '../../theme';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
@@ -18,7 +19,6 @@ import { SearchField } from '../../ui/SearchField';
 import { Fill, Row } from '../../ui/Stack';
 import { CheckboxIndicator } from '../../ui/SwitchField';
 import { useActionAfterDismissal, type SheetProps } from '../../ui/useSheet';
-import { useLocomotivesQuery } from '../locomotives/queries';
 
 interface SelectionProps {
   selectedIds: readonly string[];
@@ -60,7 +60,9 @@ function LocomotiveOption({
 
 function LocomotiveOptions(selectionProps: SelectionProps) {
   const [search, setSearch] = useState('');
-  const query = useLocomotivesQuery({ search });
+  const query = usePagedQuery(['locomotives', { search }], (database, page) =>
+    listLocomotives(database, { search }, page),
+  );
   const emptyView = search ? (
     <NoMatchesView onClearFilters={() => setSearch('')} />
   ) : (

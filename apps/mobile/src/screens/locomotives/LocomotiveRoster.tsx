@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { listLocomotives, LOCOMOTIVE_SORTS } from '@yardbook/core/locomotives/queries';
+import {
+  getLocomotiveCounts,
+  listLocomotives,
+  LOCOMOTIVE_SORTS,
+} from '@yardbook/core/locomotives/queries';
 import { AVAILABILITIES, type Availability } from '@yardbook/core/locomotives/schema';
 import { AVAILABILITY_LABELS } from '@yardbook/core/text/labels';
 import { useState } from 'react';
@@ -8,6 +12,7 @@ import { NoMatchesView } from '../../components/NoMatchesView';
 import { PagedRecordList } from '../../components/PagedRecordList';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
+import { useDatabaseQuery } from '../../data/queries';
 import { useSetting } from '../../data/settingsCache';
 import { useToday } from '../../data/useToday';
 import { Button } from '../../ui/Button';
@@ -22,7 +27,6 @@ import { SearchField } from '../../ui/SearchField';
 import { SortButton } from '../../ui/SortButton';
 import { RosterSegmentedControl } from '../roster/RosterSegmentedControl';
 import { LocomotiveCard } from './LocomotiveCard';
-import { useLocomotiveCountsQuery } from './queries';
 
 const sortSchema = z.enum(LOCOMOTIVE_SORTS);
 const SORT_OPTIONS = createOptions(LOCOMOTIVE_SORTS, {
@@ -42,7 +46,7 @@ export function LocomotiveRoster() {
   const [hasSharedAddress, setHasSharedAddress] = useState(false);
   const [sort, setSort] = useSetting('locomotiveSort', sortSchema, 'road');
   const filter = { today, search, availability, hasSharedAddress, sort };
-  const { data: counts } = useLocomotiveCountsQuery();
+  const { data: counts } = useDatabaseQuery(['locomotiveCounts'], getLocomotiveCounts);
   const hasLocomotives = counts !== undefined && counts.totalCount > 0;
 
   const addLocomotive = () => navigation.navigate('LocomotiveEditor', {});
