@@ -99,10 +99,7 @@ export function DataTable<Row extends { id: string }, Key extends string>({
     scrollToColumn(columnKey) {
       const index = sizedColumns.findIndex((column) => column.key === columnKey);
       const rightEdge = sumColumnWidths(sizedColumns.slice(0, index + 1));
-      scrollViewRef.current?.scrollTo({
-        x: Math.max(0, rightEdge - viewportWidth),
-        animated: false,
-      });
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, rightEdge - viewportWidth) });
     },
   }));
 

@@ -11,6 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../data/preferences';
 import { useSetting } from '../../data/settingsCache';
+import { useIdleScheduler } from '../../data/useIdleScheduler';
 import { useToday } from '../../data/useToday';
 import { Button } from '../../ui/Button';
 import { ContentColumn } from '../../ui/ContentColumn';
@@ -35,6 +36,7 @@ const DEFAULT_SORT = { columnKey: 'car', direction: 'asc' } as const;
 export function RollingStockRoster() {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const scheduleWhenIdle = useIdleScheduler();
   const today = useToday();
   const [search, setSearch] = useState('');
   const [flags, setFlags] = useState<CarFlags>({});
@@ -52,14 +54,19 @@ export function RollingStockRoster() {
 
   const addCar = () => navigation.navigate('CarEditor', {});
 
+  /** Scrolls once the new rows are shown, so that the animation does not delay them. */
+  function revealColumn(columnKey: CarColumnKey) {
+    scheduleWhenIdle(() => tableRef.current?.scrollToColumn(columnKey));
+  }
+
   function toggleFlag(name: keyof CarFlags) {
     setFlags({ ...flags, [name]: !flags[name] });
-    if (name === 'isUnderweight' && !flags[name]) tableRef.current?.scrollToColumn('excessWeight');
+    if (name === 'isUnderweight' && !flags[name]) revealColumn('excessWeight');
   }
 
   function selectSortColumn(columnKey: CarColumnKey) {
     setSort({ columnKey, direction: 'asc' });
-    tableRef.current?.scrollToColumn(columnKey);
+    revealColumn(columnKey);
   }
 
   function clearFilters() {
